@@ -1,0 +1,8 @@
+module.exports = function configureBabel(api) {
+  api.cache(true);
+  return {
+    presets: ['expo/internal/babel-preset'],
+    // Rewrites imports of Paper's index, so that unused components stay out of the bundle.
+    plugins: ['react-native-paper/babel'],
+  };
+};
