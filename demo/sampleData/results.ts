@@ -1,0 +1,5 @@
+import type { SampleStep } from './steps';
+
+export function createResultsSteps(_now: Date): SampleStep[] {
+  return [];
+}

@@ -1,0 +1,4 @@
+import { deleteLogEntry } from './deleteLogEntry';
+import { submitLogEntry } from './submitLogEntry';
+
+export const logbookCommands = { deleteLogEntry, submitLogEntry };

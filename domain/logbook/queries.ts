@@ -1,0 +1,34 @@
+import type { CalendarDate } from '@/domain/common/time';
+import type { Query } from '@/domain/database/query';
+import type { Enrolment } from '@/domain/enrolments/types';
+
+/** Newest first. */
+export function buildLogEntriesQuery(
+  enrolment: Pick<Enrolment, 'id' | 'learnerId'>,
+): Query<'logEntries'> {
+  return {
+    collection: 'logEntries',
+    filters: [
+      ['learnerId', '==', enrolment.learnerId],
+      ['enrolmentId', '==', enrolment.id],
+    ],
+    orderBy: [
+      ['date', 'desc'],
+      ['startTime', 'desc'],
+    ],
+  };
+}
+
+/** Covers all of the learner's enrolments, because the same hour cannot count for two of them. */
+export function buildLogEntriesOnDateQuery(
+  learnerId: string,
+  date: CalendarDate,
+): Query<'logEntries'> {
+  return {
+    collection: 'logEntries',
+    filters: [
+      ['learnerId', '==', learnerId],
+      ['date', '==', date],
+    ],
+  };
+}

@@ -1,0 +1,14 @@
+import { setDocument, type Write } from '@/domain/database/writes';
+import type { Notification } from './types';
+
+/** A write with the id of an existing notification replaces it and marks it unread. */
+export function createNotificationWrite(
+  notification: Omit<Notification, 'read' | 'createdAt'>,
+  now: Date,
+): Write {
+  return setDocument('notifications', {
+    ...notification,
+    read: false,
+    createdAt: now.toISOString(),
+  });
+}

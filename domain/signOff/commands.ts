@@ -1,0 +1,3 @@
+import { approveLogEntries, rejectLogEntries } from './signLogEntries';
+
+export const signOffCommands = { approveLogEntries, rejectLogEntries };
