@@ -1,0 +1,20 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ComponentProps, ReactElement } from 'react';
+
+import type { ColorName } from '@/config/theme';
+
+import { useTheme } from './useTheme';
+
+export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the surrounding control or text carries the accessible name. */
+export function Icon({ name, size = 24, color = 'text' }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return <MaterialCommunityIcons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,51 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/config/theme';
+
+import { FLOATING_BUTTON_HEIGHT } from './FloatingButton';
+import { ScrollPaddingContext } from './ScrollPaddingContext';
+import { useTheme } from './useTheme';
+
+export interface ScreenFrameProps {
+  /** A submit bar that stays above the keyboard. */
+  footer?: ReactNode;
+  floatingButton?: ReactNode;
+  children?: ReactNode;
+}
+
+/** What all screens share: keyboard avoidance, the footer and the floating button. */
+export function ScreenFrame({ footer, floatingButton, children }: ScreenFrameProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const windowHeight = useSafeAreaFrame().height;
+  const [frameHeight, setFrameHeight] = useState(windowHeight);
+  const bottomInset = use(BottomTabBarHeightContext) ?? insets.bottom;
+  const contentInset = footer ? 0 : bottomInset;
+  const floatingButtonInset = floatingButton ? FLOATING_BUTTON_HEIGHT + spacing.gap : 0;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The height of whatever is above the navigator, such as the demo banner.
+      keyboardVerticalOffset={windowHeight - frameHeight}
+      onLayout={(event) => setFrameHeight(event.nativeEvent.layout.height)}
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      <View style={styles.fill}>
+        <ScrollPaddingContext value={contentInset + floatingButtonInset + spacing.gutter}>{children}</ScrollPaddingContext>
+        {!!floatingButton && <View style={[styles.floatingButton, { bottom: contentInset + spacing.gap }]}>{floatingButton}</View>}
+      </View>
+      {!!footer && (
+        <View style={[styles.footer, { backgroundColor: colors.surface, borderColor: colors.divider, paddingBottom: bottomInset + spacing.gap }]}>{footer}</View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  floatingButton: { position: 'absolute', right: spacing.gutter, maxWidth: '85%' },
+  footer: { gap: spacing.small, paddingTop: spacing.gap, paddingHorizontal: spacing.gutter, borderTopWidth: 1 },
+});

@@ -1,0 +1,28 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+
+import { darkTheme, lightTheme } from '@/config/theme';
+import { createPaperTheme } from '@/config/themeAdapters';
+
+import { ThemeContext } from './useTheme';
+
+export type Appearance = 'system' | 'light' | 'dark';
+
+interface ThemeProviderProps {
+  appearance: Appearance;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactElement {
+  const systemColorScheme = useColorScheme();
+  const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
+  const theme = colorScheme === 'dark' ? darkTheme : lightTheme;
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      <PaperProvider theme={createPaperTheme(theme)}>{children}</PaperProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+
+import { DateTimeInput } from './DateTimeInput';
+import type { FieldProps } from './FieldProps';
+import type { PickerAppearanceProps } from './PickerInput';
+
+interface DateFieldProps extends PickerAppearanceProps {
+  minimumDate?: string;
+  maximumDate?: string;
+  /** Adds a button that sets the value to null. */
+  isClearable?: boolean;
+}
+
+/** The form's value is 'YYYY-MM-DD'. */
+export function DateField<Values extends FieldValues, Output>({ control, name, isClearable = false, ...inputProps }: FieldProps<Values, Output> & DateFieldProps): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return <DateTimeInput mode="date" value={field.value} onChange={field.onChange} onClear={isClearable ? () => field.onChange(null) : undefined} errorMessage={fieldState.error?.message} {...inputProps} />;
+}

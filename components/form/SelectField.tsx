@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+
+import type { Option, OptionValue } from '../Option';
+import type { FieldProps } from './FieldProps';
+import type { PickerAppearanceProps } from './PickerInput';
+import { SelectInput } from './SelectInput';
+
+interface SelectFieldProps<Value extends OptionValue> extends PickerAppearanceProps {
+  options: readonly Option<Value>[];
+  /** Called after the user picks a different value, for example to reset a dependent field. */
+  onValueChange?: (value: Value) => void;
+}
+
+export function SelectField<Values extends FieldValues, Output, Value extends OptionValue>({ control, name, onValueChange, ...inputProps }: FieldProps<Values, Output> & SelectFieldProps<Value>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+
+  function changeValue(value: Value): void {
+    if (value === field.value) return;
+    field.onChange(value);
+    onValueChange?.(value);
+  }
+
+  return <SelectInput<Value> value={field.value} onChange={changeValue} errorMessage={fieldState.error?.message} {...inputProps} />;
+}

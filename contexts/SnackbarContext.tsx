@@ -1,0 +1,82 @@
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+
+import { Overlay } from '@/components/Overlay';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useErrorMessage } from '@/components/useErrorMessage';
+import { radii, spacing } from '@/config/theme';
+
+const MESSAGE_DURATION_MS = 4000;
+const ERROR_DURATION_MS = 12_000;
+/** Keeps the tab bar and a screen's submit bar uncovered. */
+const BOTTOM_OFFSET = 84;
+
+interface ErrorNotice {
+  /** Names the action that failed. */
+  title: string;
+  error: unknown;
+  onRetry?: () => void;
+}
+
+interface Snackbars {
+  showMessage: (text: string) => void;
+  showError: (notice: ErrorNotice) => void;
+}
+
+type Notice = { id: number; title: string } & Partial<ErrorNotice>;
+
+const SnackbarContext = createContext<Snackbars | null>(null);
+
+function createSnackbars(setNotice: (notice: Notice) => void): Snackbars {
+  let nextId = 0;
+  return {
+    showMessage: (text) => setNotice({ id: nextId++, title: text }),
+    showError: (errorNotice) => setNotice({ id: nextId++, ...errorNotice }),
+  };
+}
+
+export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const [notice, setNotice] = useState<Notice | null>(null);
+  const [snackbars] = useState(() => createSnackbars(setNotice));
+  const isError = notice !== null && 'error' in notice;
+  return (
+    <SnackbarContext value={snackbars}>
+      {children}
+      {notice && (
+        <Overlay>
+          <Snackbar
+            key={notice.id}
+            visible
+            duration={isError ? ERROR_DURATION_MS : MESSAGE_DURATION_MS}
+            action={notice.onRetry && { label: t('common.retry'), onPress: () => notice.onRetry?.() }}
+            // Retry may already have replaced this notice with a newer one.
+            onDismiss={() => setNotice((current) => (current === notice ? null : current))}
+            wrapperStyle={styles.wrapper}
+            style={styles.snackbar}
+          >
+            <Stack gap={0}>
+              <Text variant="secondaryStrong" color="onInverse">{notice.title}</Text>
+              {isError && <Text variant="secondary" color="onInverse">{getErrorMessage(notice.error)}</Text>}
+            </Stack>
+          </Snackbar>
+        </Overlay>
+      )}
+    </SnackbarContext>
+  );
+}
+
+export function useSnackbar(): Snackbars {
+  const snackbars = use(SnackbarContext);
+  if (!snackbars) throw new Error('useSnackbar requires a SnackbarProvider ancestor');
+  return snackbars;
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: BOTTOM_OFFSET },
+  snackbar: { marginHorizontal: spacing.gutter, borderRadius: radii.control },
+});
