@@ -22,7 +22,12 @@ interface ActionMenuProps {
 }
 
 /** A button that lists its actions in a bottom sheet, within reach of one thumb. */
-export function ActionMenu({ actions, label, icon = 'dots-vertical', variant }: ActionMenuProps): ReactElement {
+export function ActionMenu({
+  actions,
+  label,
+  icon = 'dots-vertical',
+  variant,
+}: ActionMenuProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const title = label ?? t('common.more');
@@ -41,8 +46,17 @@ export function ActionMenu({ actions, label, icon = 'dots-vertical', variant }: 
             {actions.map((action) => {
               const color = action.isDestructive ? 'error' : 'text';
               return (
-                <Touchable key={action.label} role="menuitem" aria-label={action.label} onPress={() => runAction(action)}>
-                  <ListRow title={action.label} titleColor={color} leading={action.icon && <Icon name={action.icon} color={color} />} />
+                <Touchable
+                  key={action.label}
+                  role="menuitem"
+                  aria-label={action.label}
+                  onPress={() => runAction(action)}
+                >
+                  <ListRow
+                    title={action.label}
+                    titleColor={color}
+                    leading={action.icon && <Icon name={action.icon} color={color} />}
+                  />
                 </Touchable>
               );
             })}

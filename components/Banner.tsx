@@ -35,13 +35,28 @@ export function Banner({ tone, title, message, icon, action }: BannerProps): Rea
   return (
     <Row gap={10} style={[styles.banner, { backgroundColor: colors[fill] }]}>
       <Icon name={icon ?? toneIcon} size={20} color={content} />
-      <Stack accessible role={tone === 'error' ? 'alert' : 'status'} aria-live="polite" flex={1} gap={0} style={styles.text}>
-        {!!title && <Text variant="label" color={content}>{title}</Text>}
-        <Text variant="secondary" color={content}>{message}</Text>
+      <Stack
+        accessible
+        role={tone === 'error' ? 'alert' : 'status'}
+        aria-live="polite"
+        flex={1}
+        gap={0}
+        style={styles.text}
+      >
+        {!!title && (
+          <Text variant="label" color={content}>
+            {title}
+          </Text>
+        )}
+        <Text variant="secondary" color={content}>
+          {message}
+        </Text>
       </Stack>
       {action && (
         <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
-          <Text variant="label" color={content} align="right" style={styles.actionLabel}>{action.label}</Text>
+          <Text variant="label" color={content} align="right" style={styles.actionLabel}>
+            {action.label}
+          </Text>
         </Touchable>
       )}
     </Row>
@@ -51,6 +66,11 @@ export function Banner({ tone, title, message, icon, action }: BannerProps): Rea
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.gap, borderRadius: radii.control },
   text: { paddingVertical: 10 },
-  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, maxWidth: '35%', justifyContent: 'center' },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '35%',
+    justifyContent: 'center',
+  },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -31,10 +31,32 @@ export function BarChart({ bars, maxValue = 1, height = 40 }: BarChartProps): Re
   return (
     <Row align="flex-end" gap={spacing.tiny}>
       {bars.map(({ label, value, valueText, color = 'figure', accessibilityLabel }, index) => (
-        <Stack key={index} accessible role="img" aria-label={accessibilityLabel} flex={1} align="center" gap={6}>
-          {!!valueText && <Text variant="caption" maxFontSizeMultiplier={1.3}>{valueText}</Text>}
-          <View style={[styles.bar, { height: Math.max((value / fullHeightValue) * height, EMPTY_BAR_HEIGHT), backgroundColor: value > 0 ? colors[color] : colors.divider }]} />
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>{label}</Text>
+        <Stack
+          key={index}
+          accessible
+          role="img"
+          aria-label={accessibilityLabel}
+          flex={1}
+          align="center"
+          gap={6}
+        >
+          {!!valueText && (
+            <Text variant="caption" maxFontSizeMultiplier={1.3}>
+              {valueText}
+            </Text>
+          )}
+          <View
+            style={[
+              styles.bar,
+              {
+                height: Math.max((value / fullHeightValue) * height, EMPTY_BAR_HEIGHT),
+                backgroundColor: value > 0 ? colors[color] : colors.divider,
+              },
+            ]}
+          />
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {label}
+          </Text>
         </Stack>
       ))}
     </Row>

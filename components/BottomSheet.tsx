@@ -25,10 +25,23 @@ export function BottomSheet({ title, onDismiss, children }: BottomSheetProps): R
   const insets = useSafeAreaInsets();
   return (
     <Overlay>
-      <Modal visible onDismiss={onDismiss} overlayAccessibilityLabel={t('common.dismiss')} style={styles.modal} contentContainerStyle={styles.container}>
-        <View style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom + spacing.gap }]}>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        style={styles.modal}
+        contentContainerStyle={styles.container}
+      >
+        <View
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.surface, paddingBottom: insets.bottom + spacing.gap },
+          ]}
+        >
           <Row>
-            <Text role="heading" variant="header" style={styles.title}>{title}</Text>
+            <Text role="heading" variant="header" style={styles.title}>
+              {title}
+            </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
           </Row>
           {children}
@@ -41,6 +54,13 @@ export function BottomSheet({ title, onDismiss, children }: BottomSheetProps): R
 const styles = StyleSheet.create({
   modal: { justifyContent: 'flex-end', marginBottom: 0 },
   container: { maxHeight: '90%' },
-  sheet: { flexShrink: 1, gap: spacing.small, paddingTop: spacing.card, paddingHorizontal: spacing.gutter, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  sheet: {
+    flexShrink: 1,
+    gap: spacing.small,
+    paddingTop: spacing.card,
+    paddingHorizontal: spacing.gutter,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
   title: { flex: 1 },
 });

@@ -26,14 +26,27 @@ interface ButtonProps extends Action {
   style?: StyleProp<ViewStyle>;
 }
 
-const VARIANT_COLORS: Record<ButtonVariant, { content: ColorName; fill?: ColorName; border?: ColorName }> = {
+const VARIANT_COLORS: Record<
+  ButtonVariant,
+  { content: ColorName; fill?: ColorName; border?: ColorName }
+> = {
   primary: { content: 'onPrimary', fill: 'primary' },
   secondary: { content: 'figure', fill: 'surface', border: 'outline' },
   destructive: { content: 'error', fill: 'surface', border: 'outline' },
   text: { content: 'primary' },
 };
 
-export function Button({ label, icon, onPress, variant = 'primary', isLoading = false, isDisabled = false, flex, accessibilityLabel, style }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  icon,
+  onPress,
+  variant = 'primary',
+  isLoading = false,
+  isDisabled = false,
+  flex,
+  accessibilityLabel,
+  style,
+}: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { content, fill, border } = VARIANT_COLORS[variant];
   return (
@@ -54,7 +67,14 @@ export function Button({ label, icon, onPress, variant = 'primary', isLoading = 
     >
       {isLoading && <ActivityIndicator color={colors[content]} />}
       {!isLoading && icon && <Icon name={icon} size={20} color={content} />}
-      <Text variant={variant === 'text' ? 'label' : 'button'} color={content} align="center" style={styles.label}>{label}</Text>
+      <Text
+        variant={variant === 'text' ? 'label' : 'button'}
+        color={content}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </Text>
     </Touchable>
   );
 }

@@ -15,7 +15,14 @@ interface CardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, fill, gap = spacing.gap, onPress, accessibilityLabel, style }: CardProps): ReactElement {
+export function Card({
+  children,
+  fill,
+  gap = spacing.gap,
+  onPress,
+  accessibilityLabel,
+  style,
+}: CardProps): ReactElement {
   const { colors } = useTheme();
   const cardStyle = [
     styles.card,
@@ -23,12 +30,21 @@ export function Card({ children, fill, gap = spacing.gap, onPress, accessibility
     style,
   ];
   return onPress ? (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={cardStyle}>{children}</Touchable>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={cardStyle}>
+      {children}
+    </Touchable>
   ) : (
-    <View aria-label={accessibilityLabel} style={cardStyle}>{children}</View>
+    <View aria-label={accessibilityLabel} style={cardStyle}>
+      {children}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.card, borderWidth: 1, borderRadius: radii.card, boxShadow: shadows.card },
+  card: {
+    padding: spacing.card,
+    borderWidth: 1,
+    borderRadius: radii.card,
+    boxShadow: shadows.card,
+  },
 });

@@ -16,7 +16,14 @@ interface CardSegmentProps {
 export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.segment, isFirst && styles.first, isLast && styles.last, { backgroundColor: colors.surface, borderColor: colors.divider }]}>
+    <View
+      style={[
+        styles.segment,
+        isFirst && styles.first,
+        isLast && styles.last,
+        { backgroundColor: colors.surface, borderColor: colors.divider },
+      ]}
+    >
       {!isFirst && <Divider />}
       {children}
     </View>
@@ -26,5 +33,10 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
 const styles = StyleSheet.create({
   segment: { paddingHorizontal: spacing.card, borderLeftWidth: 1, borderRightWidth: 1 },
   first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: { marginBottom: spacing.gap, borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  last: {
+    marginBottom: spacing.gap,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
 });

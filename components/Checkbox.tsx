@@ -7,7 +7,11 @@ import { Icon } from './Icon';
 export function Checkbox({ isChecked }: { isChecked: boolean }): ReactElement {
   return (
     <View style={styles.container}>
-      <Icon name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'} size={26} color={isChecked ? 'primary' : 'inputOutline'} />
+      <Icon
+        name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        size={26}
+        color={isChecked ? 'primary' : 'inputOutline'}
+      />
     </View>
   );
 }

@@ -17,7 +17,11 @@ interface ChoiceCardsProps<Value extends string> {
   onChange: (value: NoInfer<Value>) => void;
 }
 
-export function ChoiceCards<Value extends string>({ options, value, onChange }: ChoiceCardsProps<Value>): ReactElement {
+export function ChoiceCards<Value extends string>({
+  options,
+  value,
+  onChange,
+}: ChoiceCardsProps<Value>): ReactElement {
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
   return (
@@ -31,14 +35,19 @@ export function ChoiceCards<Value extends string>({ options, value, onChange }: 
             aria-label={label}
             aria-checked={isSelected}
             onPress={() => onChange(optionValue)}
-            style={[styles.card, {
-              flexBasis: hasLargeText ? '100%' : 0,
-              borderColor: isSelected ? colors[tone] : colors.divider,
-              backgroundColor: isSelected ? colors[`${tone}Fill`] : colors.surface,
-            }]}
+            style={[
+              styles.card,
+              {
+                flexBasis: hasLargeText ? '100%' : 0,
+                borderColor: isSelected ? colors[tone] : colors.divider,
+                backgroundColor: isSelected ? colors[`${tone}Fill`] : colors.surface,
+              },
+            ]}
           >
             {icon && <Icon name={icon} color={isSelected ? tone : 'textSecondary'} />}
-            <Text variant="bodyStrong" align="center" color={isSelected ? tone : 'text'}>{label}</Text>
+            <Text variant="bodyStrong" align="center" color={isSelected ? tone : 'text'}>
+              {label}
+            </Text>
           </Touchable>
         );
       })}
@@ -47,5 +56,14 @@ export function ChoiceCards<Value extends string>({ options, value, onChange }: 
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.tiny, paddingHorizontal: spacing.small, paddingVertical: spacing.gap, borderWidth: 2, borderRadius: radii.card },
+  card: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.tiny,
+    paddingHorizontal: spacing.small,
+    paddingVertical: spacing.gap,
+    borderWidth: 2,
+    borderRadius: radii.card,
+  },
 });

@@ -11,7 +11,9 @@ export function DateTile({ date }: { date: string }): ReactElement {
   return (
     <Stack gap={2} align="center" style={styles.tile}>
       <Text variant="caption">{formatWeekday(date)}</Text>
-      <Text variant="section" color="figure">{formatDayOfMonth(date)}</Text>
+      <Text variant="section" color="figure">
+        {formatDayOfMonth(date)}
+      </Text>
     </Stack>
   );
 }

@@ -10,8 +10,12 @@ import { Text } from './Text';
 export function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
   return (
     <Row accessible wrap gap={2} justify="space-between" style={styles.row}>
-      <Text color="textSecondary" style={styles.label}>{label}</Text>
-      <Text variant="bodyStrong" style={styles.value}>{value}</Text>
+      <Text color="textSecondary" style={styles.label}>
+        {label}
+      </Text>
+      <Text variant="bodyStrong" style={styles.value}>
+        {value}
+      </Text>
     </Row>
   );
 }

@@ -17,13 +17,29 @@ export interface EmptyStateProps {
   action?: Action;
 }
 
-export function EmptyState({ icon, title, message, tone = 'primary', action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone = 'primary',
+  action,
+}: EmptyStateProps): ReactElement {
   return (
     <Card gap={spacing.small} style={styles.card}>
       <IconTile icon={icon} tone={tone} size={72} isRound />
-      <Text role="heading" variant="section" align="center">{title}</Text>
-      <Text variant="secondary" align="center">{message}</Text>
-      {action && <Button variant={tone === 'primary' ? 'primary' : 'secondary'} {...action} style={styles.action} />}
+      <Text role="heading" variant="section" align="center">
+        {title}
+      </Text>
+      <Text variant="secondary" align="center">
+        {message}
+      </Text>
+      {action && (
+        <Button
+          variant={tone === 'primary' ? 'primary' : 'secondary'}
+          {...action}
+          style={styles.action}
+        />
+      )}
     </Card>
   );
 }

@@ -16,5 +16,12 @@ export function ErrorBanner({ title, error, onRetry }: ErrorBannerProps): ReactE
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   if (!error) return null;
-  return <Banner tone="error" title={title} message={getErrorMessage(error)} action={onRetry && { label: t('common.retry'), onPress: onRetry }} />;
+  return (
+    <Banner
+      tone="error"
+      title={title}
+      message={getErrorMessage(error)}
+      action={onRetry && { label: t('common.retry'), onPress: onRetry }}
+    />
+  );
 }

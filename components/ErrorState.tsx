@@ -15,6 +15,12 @@ export function ErrorState({ title, error, onRetry }: ErrorStateProps): ReactEle
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   return (
-    <EmptyState tone="neutral" icon={isConnectionError(error) ? 'cloud-off-outline' : 'alert-circle-outline'} title={title} message={getErrorMessage(error)} action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }} />
+    <EmptyState
+      tone="neutral"
+      icon={isConnectionError(error) ? 'cloud-off-outline' : 'alert-circle-outline'}
+      title={title}
+      message={getErrorMessage(error)}
+      action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+    />
   );
 }

@@ -15,18 +15,42 @@ interface FilterChipsProps<Value extends OptionValue> {
 }
 
 /** Scrolls from edge to edge of the screen, across its gutters. */
-export function FilterChips<Value extends OptionValue>({ options, value, onChange }: FilterChipsProps<Value>): ReactElement {
+export function FilterChips<Value extends OptionValue>({
+  options,
+  value,
+  onChange,
+}: FilterChipsProps<Value>): ReactElement {
   const { colors } = useTheme();
   const selectedStyle = { backgroundColor: colors.figure, borderColor: colors.figure };
   const unselectedStyle = { backgroundColor: colors.surface, borderColor: colors.outline };
   return (
-    <ScrollView horizontal role="radiogroup" showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scrollView} contentContainerStyle={styles.content}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable key={String(option.value)} role="radio" aria-label={option.label} aria-checked={isSelected} onPress={() => onChange(option.value)} style={styles.target}>
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
             <View style={[styles.chip, isSelected ? selectedStyle : unselectedStyle]}>
-              <Text variant="secondaryStrong" align="center" color={isSelected ? 'onFigure' : 'text'}>{option.label}</Text>
+              <Text
+                variant="secondaryStrong"
+                align="center"
+                color={isSelected ? 'onFigure' : 'text'}
+              >
+                {option.label}
+              </Text>
             </View>
           </Touchable>
         );

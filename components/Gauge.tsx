@@ -41,13 +41,32 @@ function buildMarkerPath(percent: number): string {
   return `M ${formatPoint(percent, RADIUS - MARKER_OVERHANG)} L ${formatPoint(percent, RADIUS + MARKER_OVERHANG)}`;
 }
 
-export function Gauge({ percent, valueText, label, color = 'accent', valueColor = 'figure', thresholdPercent }: GaugeProps): ReactElement {
+export function Gauge({
+  percent,
+  valueText,
+  label,
+  color = 'accent',
+  valueColor = 'figure',
+  thresholdPercent,
+}: GaugeProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuetext={valueText} style={styles.gauge}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuetext={valueText}
+      style={styles.gauge}
+    >
       <Svg width={WIDTH} height={HEIGHT} fill="none" strokeLinecap="round">
         <Path d={buildArcPath(100)} stroke={colors.divider} strokeWidth={STROKE_WIDTH} />
-        {percent !== null && percent > 0 && <Path d={buildArcPath(Math.min(percent, 100))} stroke={colors[color]} strokeWidth={STROKE_WIDTH} />}
+        {percent !== null && percent > 0 && (
+          <Path
+            d={buildArcPath(Math.min(percent, 100))}
+            stroke={colors[color]}
+            strokeWidth={STROKE_WIDTH}
+          />
+        )}
         {thresholdPercent !== undefined && (
           <>
             <Path d={buildMarkerPath(thresholdPercent)} stroke={colors.surface} strokeWidth={6} />
@@ -55,7 +74,15 @@ export function Gauge({ percent, valueText, label, color = 'accent', valueColor 
           </>
         )}
       </Svg>
-      <Text variant="header" color={valueColor} align="center" allowFontScaling={false} style={styles.value}>{valueText}</Text>
+      <Text
+        variant="header"
+        color={valueColor}
+        align="center"
+        allowFontScaling={false}
+        style={styles.value}
+      >
+        {valueText}
+      </Text>
     </View>
   );
 }

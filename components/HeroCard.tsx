@@ -19,15 +19,32 @@ interface HeroCardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function HeroCard({ overline, title, subtitle, onPress, children, style }: HeroCardProps): ReactElement {
+export function HeroCard({
+  overline,
+  title,
+  subtitle,
+  onPress,
+  children,
+  style,
+}: HeroCardProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Card fill="hero" onPress={onPress} style={style}>
       <Row align="flex-end">
         <Stack flex={1} gap={spacing.tiny}>
-          {!!overline && <Text variant="chip" color="heroAccent">{overline}</Text>}
-          <Text variant={onPress ? 'section' : 'title'} color="onHero">{title}</Text>
-          {!!subtitle && <Text variant="secondary" color="onHeroSecondary">{subtitle}</Text>}
+          {!!overline && (
+            <Text variant="chip" color="heroAccent">
+              {overline}
+            </Text>
+          )}
+          <Text variant={onPress ? 'section' : 'title'} color="onHero">
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="secondary" color="onHeroSecondary">
+              {subtitle}
+            </Text>
+          )}
         </Stack>
         {onPress && (
           <View style={[styles.arrow, { backgroundColor: colors.brand }]}>
@@ -41,5 +58,11 @@ export function HeroCard({ overline, title, subtitle, onPress, children, style }
 }
 
 const styles = StyleSheet.create({
-  arrow: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  arrow: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
 });

@@ -19,7 +19,15 @@ interface HeroScreenProps extends ScreenFrameProps {
   onRefresh?: () => Promise<unknown>;
 }
 
-export function HeroScreen({ title, actions, hero, onRefresh, footer, floatingButton, children }: HeroScreenProps): ReactElement {
+export function HeroScreen({
+  title,
+  actions,
+  hero,
+  onRefresh,
+  footer,
+  floatingButton,
+  children,
+}: HeroScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const headerFill = { backgroundColor: colors.header };
@@ -33,7 +41,11 @@ export function HeroScreen({ title, actions, hero, onRefresh, footer, floatingBu
         header={
           <Stack style={[styles.header, headerFill]}>
             <Row justify="flex-end" gap={spacing.tiny}>
-              {!!title && <Text role="heading" variant="title" color="onHeader" style={styles.title}>{title}</Text>}
+              {!!title && (
+                <Text role="heading" variant="title" color="onHeader" style={styles.title}>
+                  {title}
+                </Text>
+              )}
               {actions}
             </Row>
             {hero}
@@ -48,7 +60,16 @@ export function HeroScreen({ title, actions, hero, onRefresh, footer, floatingBu
 
 const styles = StyleSheet.create({
   overscrollFill: { position: 'absolute', top: 0, left: 0, right: 0, height: '50%' },
-  header: { paddingTop: spacing.card, paddingHorizontal: spacing.gutter, paddingBottom: radii.sheet + 18 },
+  header: {
+    paddingTop: spacing.card,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: radii.sheet + 18,
+  },
   title: { flex: 1 },
-  sheet: { marginTop: -radii.sheet, paddingTop: spacing.card, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  sheet: {
+    marginTop: -radii.sheet,
+    paddingTop: spacing.card,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
 });

@@ -21,13 +21,36 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, variant = 'outlined', color = 'text', badgeCount = 0, isLoading = false, isDisabled = false }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'outlined',
+  color = 'text',
+  badgeCount = 0,
+  isLoading = false,
+  isDisabled = false,
+}: IconButtonProps): ReactElement {
   const { colors } = useTheme();
-  const outlinedStyle = { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface };
+  const outlinedStyle = {
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  };
   return (
-    <Touchable aria-label={label} aria-busy={isLoading} disabled={isDisabled || isLoading} onPress={onPress} style={[styles.target, isDisabled && styles.disabled]}>
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={onPress}
+      style={[styles.target, isDisabled && styles.disabled]}
+    >
       <View style={[styles.circle, variant === 'outlined' && outlinedStyle]}>
-        {isLoading ? <ActivityIndicator color={colors[color]} /> : <Icon name={icon} color={color} />}
+        {isLoading ? (
+          <ActivityIndicator color={colors[color]} />
+        ) : (
+          <Icon name={icon} color={color} />
+        )}
       </View>
       {badgeCount > 0 && (
         <View style={[styles.badge, { backgroundColor: colors.figure }]}>
@@ -43,6 +66,14 @@ export function IconButton({ icon, label, onPress, variant = 'outlined', color =
 const styles = StyleSheet.create({
   target: { width: sizes.touchTarget, height: sizes.touchTarget, padding: 2 },
   circle: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
-  badge: { position: 'absolute', top: -1, right: -1, minWidth: 20, paddingHorizontal: 5, paddingVertical: 2, borderRadius: radii.pill },
+  badge: {
+    position: 'absolute',
+    top: -1,
+    right: -1,
+    minWidth: 20,
+    paddingHorizontal: 5,
+    paddingVertical: 2,
+    borderRadius: radii.pill,
+  },
   disabled: { opacity: 0.35 },
 });

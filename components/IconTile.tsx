@@ -13,10 +13,24 @@ interface IconTileProps {
   isRound?: boolean;
 }
 
-export function IconTile({ icon, tone = 'primary', size = 44, isRound = false }: IconTileProps): ReactElement {
+export function IconTile({
+  icon,
+  tone = 'primary',
+  size = 44,
+  isRound = false,
+}: IconTileProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Stack align="center" justify="center" style={{ width: size, height: size, borderRadius: isRound ? radii.pill : radii.control, backgroundColor: colors[`${tone}Fill`] }}>
+    <Stack
+      align="center"
+      justify="center"
+      style={{
+        width: size,
+        height: size,
+        borderRadius: isRound ? radii.pill : radii.control,
+        backgroundColor: colors[`${tone}Fill`],
+      }}
+    >
       <Icon name={icon} size={Math.round(size * 0.54)} color={tone} />
     </Stack>
   );

@@ -30,7 +30,20 @@ export interface ListRowProps {
   accessibilityLabel?: string;
 }
 
-export function ListRow({ title, titleColor, overline, subtitle, leading, trailing, action, children, onPress, hasChevron, isFlush = false, accessibilityLabel }: ListRowProps): ReactElement {
+export function ListRow({
+  title,
+  titleColor,
+  overline,
+  subtitle,
+  leading,
+  trailing,
+  action,
+  children,
+  onPress,
+  hasChevron,
+  isFlush = false,
+  accessibilityLabel,
+}: ListRowProps): ReactElement {
   const hasLargeText = useHasLargeText();
   const isChevronVisible = hasChevron ?? (!!onPress && !trailing && !action);
   const contentStyle = [styles.content, !isFlush && styles.padded];
@@ -38,8 +51,14 @@ export function ListRow({ title, titleColor, overline, subtitle, leading, traili
     <>
       {leading}
       <Stack flex={1} gap={0}>
-        {!!overline && <Text variant="chip" color="primary">{overline}</Text>}
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={hasLargeText ? undefined : 3}>{title}</Text>
+        {!!overline && (
+          <Text variant="chip" color="primary">
+            {overline}
+          </Text>
+        )}
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={hasLargeText ? undefined : 3}>
+          {title}
+        </Text>
         {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
         {!!children && <View style={styles.extra}>{children}</View>}
         {hasLargeText && !!trailing && <View style={styles.extra}>{trailing}</View>}
@@ -51,9 +70,13 @@ export function ListRow({ title, titleColor, overline, subtitle, leading, traili
   return (
     <Row gap={spacing.small}>
       {onPress ? (
-        <Touchable aria-label={accessibilityLabel} onPress={onPress} style={contentStyle}>{content}</Touchable>
+        <Touchable aria-label={accessibilityLabel} onPress={onPress} style={contentStyle}>
+          {content}
+        </Touchable>
       ) : (
-        <View aria-label={accessibilityLabel} style={contentStyle}>{content}</View>
+        <View aria-label={accessibilityLabel} style={contentStyle}>
+          {content}
+        </View>
       )}
       {action}
     </Row>

@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
+import { normalizeSearchText } from '@/domain/common/search';
+
 import { BottomSheet } from './BottomSheet';
 import { Divider } from './Divider';
 import { Icon } from './Icon';
@@ -21,27 +23,44 @@ interface OptionSheetProps<Value extends OptionValue> {
   onDismiss: () => void;
 }
 
-function normalizeSearchText(text: string): string {
-  return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase().trim();
-}
-
-export function OptionSheet<Value extends OptionValue>({ title, options, selectedValue, onSelect, onDismiss }: OptionSheetProps<Value>): ReactElement {
+export function OptionSheet<Value extends OptionValue>({
+  title,
+  options,
+  selectedValue,
+  onSelect,
+  onDismiss,
+}: OptionSheetProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const searchTerm = normalizeSearchText(searchText);
-  const matchingOptions = options.filter(({ label, description = '' }) => normalizeSearchText(`${label} ${description}`).includes(searchTerm));
+  const matchingOptions = options.filter(({ label, description = '' }) =>
+    normalizeSearchText(`${label} ${description}`).includes(searchTerm),
+  );
   return (
     <BottomSheet title={title} onDismiss={onDismiss}>
-      {options.length > MAX_UNSEARCHABLE_OPTION_COUNT && <SearchField label={t('common.search')} value={searchText} onChangeText={setSearchText} />}
+      {options.length > MAX_UNSEARCHABLE_OPTION_COUNT && (
+        <SearchField label={t('common.search')} value={searchText} onChangeText={setSearchText} />
+      )}
       <FlatList
         data={matchingOptions}
         keyExtractor={(option) => String(option.value)}
         initialNumToRender={15}
         keyboardShouldPersistTaps="handled"
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={<ListRow titleColor="textSecondary" title={t(options.length === 0 ? 'common.states.noOptions' : 'common.states.noMatches')} />}
+        ListEmptyComponent={
+          <ListRow
+            titleColor="textSecondary"
+            title={t(options.length === 0 ? 'common.states.noOptions' : 'common.states.noMatches')}
+          />
+        }
         renderItem={({ item: option }) => (
-          <Touchable role="radio" aria-label={option.label} accessibilityHint={option.description} aria-checked={option.value === selectedValue} onPress={() => onSelect(option.value)}>
+          <Touchable
+            role="radio"
+            aria-label={option.label}
+            accessibilityHint={option.description}
+            aria-checked={option.value === selectedValue}
+            onPress={() => onSelect(option.value)}
+          >
             <ListRow
               title={option.label}
               subtitle={option.description}

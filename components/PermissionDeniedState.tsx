@@ -7,7 +7,16 @@ interface PermissionDeniedStateProps extends Pick<EmptyStateProps, 'icon' | 'tit
   onOpenSettings: () => void;
 }
 
-export function PermissionDeniedState({ onOpenSettings, ...stateProps }: PermissionDeniedStateProps): ReactElement {
+export function PermissionDeniedState({
+  onOpenSettings,
+  ...stateProps
+}: PermissionDeniedStateProps): ReactElement {
   const { t } = useTranslation();
-  return <EmptyState {...stateProps} tone="warning" action={{ label: t('common.openSettings'), icon: 'cog-outline', onPress: onOpenSettings }} />;
+  return (
+    <EmptyState
+      {...stateProps}
+      tone="warning"
+      action={{ label: t('common.openSettings'), icon: 'cog-outline', onPress: onOpenSettings }}
+    />
+  );
 }

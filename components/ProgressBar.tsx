@@ -19,13 +19,34 @@ interface ProgressBarProps {
   caption?: string;
 }
 
-export function ProgressBar({ percent, pendingPercent = 0, color = 'accent', label, caption }: ProgressBarProps): ReactElement {
+export function ProgressBar({
+  percent,
+  pendingPercent = 0,
+  color = 'accent',
+  label,
+  caption,
+}: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Row>
-      <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={Math.min(Math.floor(percent), 100)} style={[styles.track, { backgroundColor: colors.divider }]}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.min(Math.floor(percent), 100)}
+        style={[styles.track, { backgroundColor: colors.divider }]}
+      >
         <View style={{ width: `${percent}%`, backgroundColor: colors[color] }} />
-        {pendingPercent > 0 && <View style={[styles.pending, { width: `${pendingPercent}%`, backgroundColor: colors.accentSoft }]} />}
+        {pendingPercent > 0 && (
+          <View
+            style={[
+              styles.pending,
+              { width: `${pendingPercent}%`, backgroundColor: colors.accentSoft },
+            ]}
+          />
+        )}
       </View>
       {!!caption && <Text variant="caption">{caption}</Text>}
     </Row>

@@ -12,5 +12,14 @@ interface PullToRefreshProps extends Omit<RefreshControlProps, 'refreshing'> {
 export function PullToRefresh({ reload, ...controlProps }: PullToRefreshProps): ReactElement {
   const { colors } = useTheme();
   const { isRefreshing, refresh } = useRefresh(reload);
-  return <RefreshControl {...controlProps} refreshing={isRefreshing} onRefresh={refresh} colors={[colors.primary]} tintColor={colors.text} progressBackgroundColor={colors.surface} />;
+  return (
+    <RefreshControl
+      {...controlProps}
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      colors={[colors.primary]}
+      tintColor={colors.text}
+      progressBackgroundColor={colors.surface}
+    />
+  );
 }

@@ -12,7 +12,15 @@ interface QueryFallbackProps {
 }
 
 /** Stands in for data that has not loaded: a skeleton, or the error with Retry. */
-export function QueryFallback({ query, errorTitle, skeletonRowCount }: QueryFallbackProps): ReactElement {
+export function QueryFallback({
+  query,
+  errorTitle,
+  skeletonRowCount,
+}: QueryFallbackProps): ReactElement {
   const { isRefreshing, refresh } = useRefresh(query.refetch);
-  return query.error && !isRefreshing ? <ErrorState title={errorTitle} error={query.error} onRetry={refresh} /> : <Skeleton rowCount={skeletonRowCount} />;
+  return query.error && !isRefreshing ? (
+    <ErrorState title={errorTitle} error={query.error} onRetry={refresh} />
+  ) : (
+    <Skeleton rowCount={skeletonRowCount} />
+  );
 }

@@ -28,7 +28,18 @@ export interface QueryListProps<Row> extends ListGrouping<Row> {
   hasStaleBanner?: boolean;
 }
 
-export function QueryList<Row>({ query, renderRow, errorTitle, empty, layout = 'grouped', header, hasStaleBanner = true, getKey, getSectionTitle, getSectionDetail }: QueryListProps<Row>): ReactElement {
+export function QueryList<Row>({
+  query,
+  renderRow,
+  errorTitle,
+  empty,
+  layout = 'grouped',
+  header,
+  hasStaleBanner = true,
+  getKey,
+  getSectionTitle,
+  getSectionDetail,
+}: QueryListProps<Row>): ReactElement {
   const paddingBottom = use(ScrollPaddingContext);
   const pagedQuery = 'fetchNextPage' in query ? query : undefined;
   const items = buildListItems(query.data ?? [], { getKey, getSectionTitle, getSectionDetail });
@@ -39,10 +50,18 @@ export function QueryList<Row>({ query, renderRow, errorTitle, empty, layout = '
 
   function renderItem({ item }: { item: ListItem<Row> }): ReactElement {
     if (item.type === 'header') {
-      return <View style={styles.item}><SectionHeader title={item.title} detail={item.detail} /></View>;
+      return (
+        <View style={styles.item}>
+          <SectionHeader title={item.title} detail={item.detail} />
+        </View>
+      );
     }
     if (layout === 'cards') return <View style={styles.item}>{renderRow(item.row)}</View>;
-    return <CardSegment isFirst={item.isFirst} isLast={item.isLast}>{renderRow(item.row)}</CardSegment>;
+    return (
+      <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+        {renderRow(item.row)}
+      </CardSegment>
+    );
   }
 
   return (
@@ -57,7 +76,11 @@ export function QueryList<Row>({ query, renderRow, errorTitle, empty, layout = '
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh reload={query.refetch} />}
-      contentContainerStyle={{ paddingTop: spacing.small, paddingHorizontal: spacing.gutter, paddingBottom }}
+      contentContainerStyle={{
+        paddingTop: spacing.small,
+        paddingHorizontal: spacing.gutter,
+        paddingBottom,
+      }}
       ListHeaderComponent={
         <Stack>
           {hasStaleBanner && <StaleDataBanner query={query} />}

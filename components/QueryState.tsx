@@ -14,9 +14,17 @@ interface QueryStateProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-export function QueryState<Data>({ query, errorTitle, skeletonRowCount, hasStaleBanner = true, children }: QueryStateProps<Data>): ReactElement {
+export function QueryState<Data>({
+  query,
+  errorTitle,
+  skeletonRowCount,
+  hasStaleBanner = true,
+  children,
+}: QueryStateProps<Data>): ReactElement {
   if (query.data === undefined) {
-    return <QueryFallback query={query} errorTitle={errorTitle} skeletonRowCount={skeletonRowCount} />;
+    return (
+      <QueryFallback query={query} errorTitle={errorTitle} skeletonRowCount={skeletonRowCount} />
+    );
   }
   return (
     <>

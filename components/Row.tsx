@@ -7,5 +7,11 @@ interface RowProps extends StackProps {
 }
 
 export function Row({ align = 'center', wrap, style, ...stackProps }: RowProps): ReactElement {
-  return <Stack {...stackProps} align={align} style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]} />;
+  return (
+    <Stack
+      {...stackProps}
+      align={align}
+      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
+    />
+  );
 }

@@ -10,7 +10,16 @@ export interface ScreenProps extends ScreenHeaderProps, ScreenFrameProps {
   isScrollable?: boolean;
 }
 
-export function Screen({ title, actions, onBack, footer, floatingButton, onRefresh, isScrollable = true, children }: ScreenProps): ReactElement {
+export function Screen({
+  title,
+  actions,
+  onBack,
+  footer,
+  floatingButton,
+  onRefresh,
+  isScrollable = true,
+  children,
+}: ScreenProps): ReactElement {
   return (
     <ScreenFrame footer={footer} floatingButton={floatingButton}>
       <ScreenHeader title={title} actions={actions} onBack={onBack} />

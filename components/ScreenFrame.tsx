@@ -34,11 +34,28 @@ export function ScreenFrame({ footer, floatingButton, children }: ScreenFramePro
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       <View style={styles.fill}>
-        <ScrollPaddingContext value={contentInset + floatingButtonInset + spacing.gutter}>{children}</ScrollPaddingContext>
-        {!!floatingButton && <View style={[styles.floatingButton, { bottom: contentInset + spacing.gap }]}>{floatingButton}</View>}
+        <ScrollPaddingContext value={contentInset + floatingButtonInset + spacing.gutter}>
+          {children}
+        </ScrollPaddingContext>
+        {!!floatingButton && (
+          <View style={[styles.floatingButton, { bottom: contentInset + spacing.gap }]}>
+            {floatingButton}
+          </View>
+        )}
       </View>
       {!!footer && (
-        <View style={[styles.footer, { backgroundColor: colors.surface, borderColor: colors.divider, paddingBottom: bottomInset + spacing.gap }]}>{footer}</View>
+        <View
+          style={[
+            styles.footer,
+            {
+              backgroundColor: colors.surface,
+              borderColor: colors.divider,
+              paddingBottom: bottomInset + spacing.gap,
+            },
+          ]}
+        >
+          {footer}
+        </View>
       )}
     </KeyboardAvoidingView>
   );
@@ -47,5 +64,10 @@ export function ScreenFrame({ footer, floatingButton, children }: ScreenFramePro
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   floatingButton: { position: 'absolute', right: spacing.gutter, maxWidth: '85%' },
-  footer: { gap: spacing.small, paddingTop: spacing.gap, paddingHorizontal: spacing.gutter, borderTopWidth: 1 },
+  footer: {
+    gap: spacing.small,
+    paddingTop: spacing.gap,
+    paddingHorizontal: spacing.gutter,
+    borderTopWidth: 1,
+  },
 });

@@ -23,12 +23,24 @@ export function ScreenHeader({ title, actions, onBack }: ScreenHeaderProps): Rea
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
   const isTabScreen = use(BottomTabBarHeightContext) !== undefined;
-  const goBack = onBack ?? (!isTabScreen && navigation?.canGoBack() ? navigation.goBack : undefined);
+  const goBack =
+    onBack ?? (!isTabScreen && navigation?.canGoBack() ? navigation.goBack : undefined);
   return (
     <Row gap={spacing.small} style={[styles.header, { paddingTop: insets.top + spacing.small }]}>
       {goBack && <IconButton icon="chevron-left" label={t('common.back')} onPress={goBack} />}
-      <Text role="heading" variant={goBack ? 'header' : 'title'} align={goBack ? 'center' : 'left'} numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.title}>{title}</Text>
-      <Row gap={spacing.tiny} style={styles.actions}>{actions}</Row>
+      <Text
+        role="heading"
+        variant={goBack ? 'header' : 'title'}
+        align={goBack ? 'center' : 'left'}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      <Row gap={spacing.tiny} style={styles.actions}>
+        {actions}
+      </Row>
     </Row>
   );
 }

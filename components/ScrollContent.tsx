@@ -14,10 +14,19 @@ interface ScrollContentProps {
   children: ReactNode;
 }
 
-export function ScrollContent({ header, onRefresh, style, children }: ScrollContentProps): ReactElement {
+export function ScrollContent({
+  header,
+  onRefresh,
+  style,
+  children,
+}: ScrollContentProps): ReactElement {
   const paddingBottom = use(ScrollPaddingContext);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" refreshControl={onRefresh && <PullToRefresh reload={onRefresh} />} contentContainerStyle={styles.container}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={onRefresh && <PullToRefresh reload={onRefresh} />}
+      contentContainerStyle={styles.container}
+    >
       {header}
       <View style={[styles.content, { paddingBottom }, style]}>{children}</View>
     </ScrollView>
@@ -26,5 +35,10 @@ export function ScrollContent({ header, onRefresh, style, children }: ScrollCont
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  content: { flexGrow: 1, gap: spacing.gap, paddingTop: spacing.small, paddingHorizontal: spacing.gutter },
+  content: {
+    flexGrow: 1,
+    gap: spacing.gap,
+    paddingTop: spacing.small,
+    paddingHorizontal: spacing.gutter,
+  },
 });

@@ -16,11 +16,19 @@ interface SearchFieldProps {
   autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+  autoFocus,
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <Row gap={spacing.small} style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
+    <Row
+      gap={spacing.small}
+      style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+    >
       <Icon name="magnify" color="textSecondary" />
       <TextInput
         role="searchbox"
@@ -35,7 +43,15 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
         returnKeyType="search"
         style={[styles.input, { color: colors.text }]}
       />
-      {value !== '' && <IconButton variant="plain" icon="close" color="textSecondary" label={t('common.clear')} onPress={() => onChangeText('')} />}
+      {value !== '' && (
+        <IconButton
+          variant="plain"
+          icon="close"
+          color="textSecondary"
+          label={t('common.clear')}
+          onPress={() => onChangeText('')}
+        />
+      )}
     </Row>
   );
 }

@@ -16,8 +16,14 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactElement {
   return (
     <Row style={styles.header}>
-      <Text role="heading" variant="section" style={styles.title}>{title}</Text>
-      {!!detail && <Text variant="secondaryStrong" color="textSecondary" align="right" style={styles.detail}>{detail}</Text>}
+      <Text role="heading" variant="section" style={styles.title}>
+        {title}
+      </Text>
+      {!!detail && (
+        <Text variant="secondaryStrong" color="textSecondary" align="right" style={styles.detail}>
+          {detail}
+        </Text>
+      )}
       {action && <Button variant="text" {...action} style={styles.action} />}
     </Row>
   );

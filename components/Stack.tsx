@@ -10,6 +10,18 @@ export interface StackProps extends ViewProps {
   justify?: ViewStyle['justifyContent'];
 }
 
-export function Stack({ gap = spacing.gap, flex, align, justify, style, ...viewProps }: StackProps): ReactElement {
-  return <View {...viewProps} style={[{ gap, flex, alignItems: align, justifyContent: justify }, style]} />;
+export function Stack({
+  gap = spacing.gap,
+  flex,
+  align,
+  justify,
+  style,
+  ...viewProps
+}: StackProps): ReactElement {
+  return (
+    <View
+      {...viewProps}
+      style={[{ gap, flex, alignItems: align, justifyContent: justify }, style]}
+    />
+  );
 }

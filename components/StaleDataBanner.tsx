@@ -15,7 +15,9 @@ export function StaleDataBanner({ query }: { query: Loadable<unknown> }): ReactE
   return (
     <Banner
       tone={isOffline ? 'offline' : 'warning'}
-      message={t(isOffline ? 'common.states.offline' : 'common.states.stale', { updatedAt: formatTimestamp(new Date(query.updatedAt).toISOString()) })}
+      message={t(isOffline ? 'common.states.offline' : 'common.states.stale', {
+        updatedAt: formatTimestamp(new Date(query.updatedAt).toISOString()),
+      })}
       action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
     />
   );

@@ -20,9 +20,19 @@ export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
     <Card>
       <Row align="flex-start" gap={spacing.tiny} wrap={hasLargeText}>
         {stats.map(({ label, value, color = 'figure' }) => (
-          <Stack key={label} accessible aria-label={`${value} ${label}`} gap={0} style={{ flexGrow: 1, flexBasis: hasLargeText ? '45%' : 0 }}>
-            <Text variant="title" color={color} align="center">{value}</Text>
-            <Text variant="secondary" align="center">{label}</Text>
+          <Stack
+            key={label}
+            accessible
+            aria-label={`${value} ${label}`}
+            gap={0}
+            style={{ flexGrow: 1, flexBasis: hasLargeText ? '45%' : 0 }}
+          >
+            <Text variant="title" color={color} align="center">
+              {value}
+            </Text>
+            <Text variant="secondary" align="center">
+              {label}
+            </Text>
           </Stack>
         ))}
       </Row>

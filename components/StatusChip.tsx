@@ -21,13 +21,20 @@ export function StatusChip({ label, tone, icon }: StatusChipProps): ReactElement
     <Row>
       <Row gap={spacing.tiny} style={[styles.chip, { backgroundColor: colors[`${tone}Fill`] }]}>
         {icon && <Icon name={icon} size={14} color={tone} />}
-        <Text variant="chip" color={tone} style={styles.label}>{label}</Text>
+        <Text variant="chip" color={tone} style={styles.label}>
+          {label}
+        </Text>
       </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: { flexShrink: 1, paddingHorizontal: 10, paddingVertical: spacing.tiny, borderRadius: radii.control },
+  chip: {
+    flexShrink: 1,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.tiny,
+    borderRadius: radii.control,
+  },
   label: { flexShrink: 1 },
 });

@@ -21,10 +21,19 @@ export function Stepper({ steps, currentIndex }: StepperProps): ReactElement {
     <Stack gap={spacing.tiny} aria-live="polite">
       <Row gap={6}>
         {steps.map((step, index) => (
-          <View key={step} style={[styles.segment, { backgroundColor: index <= currentIndex ? colors.accent : colors.outline }]} />
+          <View
+            key={step}
+            style={[
+              styles.segment,
+              { backgroundColor: index <= currentIndex ? colors.accent : colors.outline },
+            ]}
+          />
         ))}
       </Row>
-      <SectionHeader title={steps[currentIndex] ?? ''} detail={t('common.form.step', { stepNumber: currentIndex + 1, stepCount: steps.length })} />
+      <SectionHeader
+        title={steps[currentIndex] ?? ''}
+        detail={t('common.form.step', { stepNumber: currentIndex + 1, stepCount: steps.length })}
+      />
     </Stack>
   );
 }

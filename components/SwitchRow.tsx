@@ -12,10 +12,29 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'lead
 }
 
 /** The whole row is the control; the Switch only displays its value. */
-export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  value,
+  onChange,
+  isDisabled,
+  ...rowProps
+}: SwitchRowProps): ReactElement {
   return (
-    <Touchable role="switch" aria-label={rowProps.title} accessibilityHint={rowProps.subtitle} aria-checked={value} disabled={isDisabled} onPress={() => onChange(!value)}>
-      <ListRow {...rowProps} action={<View aria-hidden style={styles.indicator}><Switch value={value} disabled={isDisabled} /></View>} />
+    <Touchable
+      role="switch"
+      aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+    >
+      <ListRow
+        {...rowProps}
+        action={
+          <View aria-hidden style={styles.indicator}>
+            <Switch value={value} disabled={isDisabled} />
+          </View>
+        }
+      />
     </Touchable>
   );
 }

@@ -11,10 +11,23 @@ interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color, align, style, ...textProps }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color,
+  align,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
   const { colors } = useTheme();
   const defaultColor = variant === 'secondary' || variant === 'caption' ? 'textSecondary' : 'text';
   return (
-    <NativeText {...textProps} style={[typography[variant], { color: colors[color ?? defaultColor], textAlign: align }, style]} />
+    <NativeText
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color ?? defaultColor], textAlign: align },
+        style,
+      ]}
+    />
   );
 }

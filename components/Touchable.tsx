@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -9,7 +15,14 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 /** The base of every control: a button role and pressed feedback. onPress receives no event. */
 export function Touchable({ onPress, style, ...pressableProps }: TouchableProps): ReactElement {
   return (
-    <Pressable role="button" {...pressableProps} onPress={() => { onPress(); }} style={({ pressed }) => [style, pressed && styles.pressed]} />
+    <Pressable
+      role="button"
+      {...pressableProps}
+      onPress={() => {
+        onPress();
+      }}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+    />
   );
 }
 

@@ -15,7 +15,10 @@ interface Section<Row> {
 }
 
 /** Flattens rows into section headers and rows, the form that a virtualised list takes. */
-export function buildListItems<Row>(rows: readonly Row[], { getKey, getSectionTitle, getSectionDetail }: ListGrouping<Row>): ListItem<Row>[] {
+export function buildListItems<Row>(
+  rows: readonly Row[],
+  { getKey, getSectionTitle, getSectionDetail }: ListGrouping<Row>,
+): ListItem<Row>[] {
   const sections: Section<Row>[] = [];
   for (const row of rows) {
     const title = getSectionTitle?.(row);
@@ -25,7 +28,13 @@ export function buildListItems<Row>(rows: readonly Row[], { getKey, getSectionTi
   }
 
   return sections.flatMap(({ title, rows: sectionRows }): ListItem<Row>[] => {
-    const rowItems = sectionRows.map((row, index): ListItem<Row> => ({ type: 'row', key: getKey(row), row, isFirst: index === 0, isLast: index === sectionRows.length - 1 }));
+    const rowItems = sectionRows.map((row, index): ListItem<Row> => ({
+      type: 'row',
+      key: getKey(row),
+      row,
+      isFirst: index === 0,
+      isLast: index === sectionRows.length - 1,
+    }));
     if (title === undefined) return rowItems;
     const key = `header:${getKey(sectionRows[0])}`;
     return [{ type: 'header', key, title, detail: getSectionDetail?.(sectionRows) }, ...rowItems];

@@ -6,11 +6,15 @@ interface CodedError {
 }
 
 function isCodedError(error: unknown): error is CodedError {
-  return typeof error === 'object' && error !== null && 'code' in error && typeof error.code === 'string';
+  return (
+    typeof error === 'object' && error !== null && 'code' in error && typeof error.code === 'string'
+  );
 }
 
 export function isConnectionError(error: unknown): boolean {
-  return isCodedError(error) && (error.code === 'common.network' || error.code === 'common.timeout');
+  return (
+    isCodedError(error) && (error.code === 'common.network' || error.code === 'common.timeout')
+  );
 }
 
 /** Translates the code 'AREA.name' with the key 'AREA.errors.name'; any other error gets a generic message. */

@@ -1,4 +1,13 @@
-import { createContext, Fragment, use, useState, type Dispatch, type ReactElement, type ReactNode, type SetStateAction } from 'react';
+import {
+  createContext,
+  Fragment,
+  use,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 
 import { ConfirmDialog, type ConfirmOptions } from '@/components/dialogs/ConfirmDialog';
 import { PromptDialog, type PromptOptions } from '@/components/dialogs/PromptDialog';
@@ -29,7 +38,9 @@ const DialogContext = createContext<Dialogs | null>(null);
 function createDialogs(setQueue: Dispatch<SetStateAction<QueuedDialog[]>>): Dialogs {
   let nextId = 0;
 
-  function openDialog<Result>(renderDialog: (close: (result: Result) => void) => ReactElement): Promise<Result> {
+  function openDialog<Result>(
+    renderDialog: (close: (result: Result) => void) => ReactElement,
+  ): Promise<Result> {
     const id = nextId++;
     return new Promise((resolve) => {
       const element = renderDialog((result) => {
@@ -41,9 +52,18 @@ function createDialogs(setQueue: Dispatch<SetStateAction<QueuedDialog[]>>): Dial
   }
 
   return {
-    confirm: (options) => openDialog((close) => <ConfirmDialog {...options} onConfirm={() => close(true)} onCancel={() => close(false)} />),
-    prompt: (options) => openDialog((close) => <PromptDialog {...options} onSubmit={close} onCancel={() => close(null)} />),
-    choose: (options) => openDialog((close) => <OptionSheet {...options} onSelect={close} onDismiss={() => close(null)} />),
+    confirm: (options) =>
+      openDialog((close) => (
+        <ConfirmDialog {...options} onConfirm={() => close(true)} onCancel={() => close(false)} />
+      )),
+    prompt: (options) =>
+      openDialog((close) => (
+        <PromptDialog {...options} onSubmit={close} onCancel={() => close(null)} />
+      )),
+    choose: (options) =>
+      openDialog((close) => (
+        <OptionSheet {...options} onSelect={close} onDismiss={() => close(null)} />
+      )),
   };
 }
 

@@ -53,15 +53,23 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
             key={notice.id}
             visible
             duration={isError ? ERROR_DURATION_MS : MESSAGE_DURATION_MS}
-            action={notice.onRetry && { label: t('common.retry'), onPress: () => notice.onRetry?.() }}
+            action={
+              notice.onRetry && { label: t('common.retry'), onPress: () => notice.onRetry?.() }
+            }
             // Retry may already have replaced this notice with a newer one.
             onDismiss={() => setNotice((current) => (current === notice ? null : current))}
             wrapperStyle={styles.wrapper}
             style={styles.snackbar}
           >
             <Stack gap={0}>
-              <Text variant="secondaryStrong" color="onInverse">{notice.title}</Text>
-              {isError && <Text variant="secondary" color="onInverse">{getErrorMessage(notice.error)}</Text>}
+              <Text variant="secondaryStrong" color="onInverse">
+                {notice.title}
+              </Text>
+              {isError && (
+                <Text variant="secondary" color="onInverse">
+                  {getErrorMessage(notice.error)}
+                </Text>
+              )}
             </Stack>
           </Snackbar>
         </Overlay>

@@ -17,13 +17,15 @@ export function useDiscardConfirmation(isDirty: boolean): DiscardConfirmation {
   const isLeavingAllowedRef = useRef(false);
 
   async function confirmRemoval(action: NavigationAction): Promise<void> {
-    const canLeave = isLeavingAllowedRef.current || (await confirm({
-      title: t('common.discardChanges.title'),
-      message: t('common.discardChanges.message'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.discardChanges.keepEditing'),
-      isDestructive: true,
-    }));
+    const canLeave =
+      isLeavingAllowedRef.current ||
+      (await confirm({
+        title: t('common.discardChanges.title'),
+        message: t('common.discardChanges.message'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.discardChanges.keepEditing'),
+        isDestructive: true,
+      }));
     if (canLeave) navigation.dispatch(action);
   }
 

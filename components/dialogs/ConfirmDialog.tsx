@@ -26,18 +26,47 @@ interface ConfirmDialogProps extends ConfirmOptions {
   children?: ReactNode;
 }
 
-export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, isDestructive = false, isDismissable = true, onConfirm, onCancel, children }: ConfirmDialogProps): ReactElement {
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  isDismissable = true,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Overlay>
-      <Dialog visible testID="dialog" dismissable={isDismissable} dismissableBackButton onDismiss={onCancel} style={styles.dialog}>
+      <Dialog
+        visible
+        testID="dialog"
+        dismissable={isDismissable}
+        dismissableBackButton
+        onDismiss={onCancel}
+        style={styles.dialog}
+      >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Text role="heading" variant="header">{title}</Text>
+          <Text role="heading" variant="header">
+            {title}
+          </Text>
           {!!message && <Text color="textSecondary">{message}</Text>}
           {children}
           <Row wrap style={styles.buttons}>
-            <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} style={styles.button} />
-            <Button variant={isDestructive ? 'destructive' : 'primary'} label={confirmLabel} onPress={onConfirm} style={styles.button} />
+            <Button
+              variant="secondary"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={onCancel}
+              style={styles.button}
+            />
+            <Button
+              variant={isDestructive ? 'destructive' : 'primary'}
+              label={confirmLabel}
+              onPress={onConfirm}
+              style={styles.button}
+            />
           </Row>
         </ScrollView>
       </Dialog>

@@ -17,11 +17,24 @@ interface PromptDialogProps extends PromptOptions {
   onCancel: () => void;
 }
 
-export function PromptDialog({ label, maxLength, initialValue = '', isMultiline = true, onSubmit, ...dialogProps }: PromptDialogProps): ReactElement {
-  const schema = z.object({ text: z.string().check(z.trim(), z.minLength(1), z.maxLength(maxLength)) });
+export function PromptDialog({
+  label,
+  maxLength,
+  initialValue = '',
+  isMultiline = true,
+  onSubmit,
+  ...dialogProps
+}: PromptDialogProps): ReactElement {
+  const schema = z.object({
+    text: z.string().check(z.trim(), z.minLength(1), z.maxLength(maxLength)),
+  });
   const { control, handleSubmit } = useZodForm(schema, { text: initialValue });
   return (
-    <ConfirmDialog {...dialogProps} isDismissable={false} onConfirm={handleSubmit(({ text }) => onSubmit(text))}>
+    <ConfirmDialog
+      {...dialogProps}
+      isDismissable={false}
+      onConfirm={handleSubmit(({ text }) => onSubmit(text))}
+    >
       <TextField control={control} name="text" label={label} multiline={isMultiline} autoFocus />
     </ConfirmDialog>
   );

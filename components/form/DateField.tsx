@@ -13,7 +13,21 @@ interface DateFieldProps extends PickerAppearanceProps {
 }
 
 /** The form's value is 'YYYY-MM-DD'. */
-export function DateField<Values extends FieldValues, Output>({ control, name, isClearable = false, ...inputProps }: FieldProps<Values, Output> & DateFieldProps): ReactElement {
+export function DateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  isClearable = false,
+  ...inputProps
+}: FieldProps<Values, Output> & DateFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name });
-  return <DateTimeInput mode="date" value={field.value} onChange={field.onChange} onClear={isClearable ? () => field.onChange(null) : undefined} errorMessage={fieldState.error?.message} {...inputProps} />;
+  return (
+    <DateTimeInput
+      mode="date"
+      value={field.value}
+      onChange={field.onChange}
+      onClear={isClearable ? () => field.onChange(null) : undefined}
+      errorMessage={fieldState.error?.message}
+      {...inputProps}
+    />
+  );
 }

@@ -4,13 +4,21 @@ import { useFormatters } from '../useFormatters';
 import { DateTimePicker, type DateTimePickerProps } from './DateTimePickerContext';
 import { PickerInput, type PickerAppearanceProps } from './PickerInput';
 
-interface DateTimeInputProps extends PickerAppearanceProps, Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate'> {
+interface DateTimeInputProps
+  extends PickerAppearanceProps, Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate'> {
   value: string | null | undefined;
   onChange: (value: string) => void;
   onClear?: () => void;
 }
 
-export function DateTimeInput({ mode, value, minimumDate, maximumDate, onChange, ...inputProps }: DateTimeInputProps): ReactElement {
+export function DateTimeInput({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+  ...inputProps
+}: DateTimeInputProps): ReactElement {
   const { formatDate } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -21,8 +29,23 @@ export function DateTimeInput({ mode, value, minimumDate, maximumDate, onChange,
 
   return (
     <>
-      <PickerInput {...inputProps} icon={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'} valueText={value && mode === 'date' ? formatDate(value) : (value ?? '')} onPress={() => setIsOpen(true)} />
-      {isOpen && <DateTimePicker mode={mode} title={inputProps.label} value={value || null} minimumDate={minimumDate} maximumDate={maximumDate} onConfirm={confirmValue} onDismiss={() => setIsOpen(false)} />}
+      <PickerInput
+        {...inputProps}
+        icon={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'}
+        valueText={value && mode === 'date' ? formatDate(value) : (value ?? '')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <DateTimePicker
+          mode={mode}
+          title={inputProps.label}
+          value={value || null}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+          onConfirm={confirmValue}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

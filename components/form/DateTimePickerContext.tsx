@@ -1,4 +1,11 @@
-import { createContext, createElement, use, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  createElement,
+  use,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 /** A picker is open while it is mounted. Dates are 'YYYY-MM-DD' and times are 'HH:mm'. */
 export interface DateTimePickerProps {
@@ -18,7 +25,10 @@ interface DateTimePickerProviderProps {
   children: ReactNode;
 }
 
-export function DateTimePickerProvider({ picker, children }: DateTimePickerProviderProps): ReactElement {
+export function DateTimePickerProvider({
+  picker,
+  children,
+}: DateTimePickerProviderProps): ReactElement {
   return <DateTimePickerContext value={picker}>{children}</DateTimePickerContext>;
 }
 

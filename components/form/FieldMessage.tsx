@@ -16,7 +16,9 @@ export function FieldMessage({ errorMessage, hint }: FieldMessageProps): ReactEl
     return (
       <Row accessible role="alert" aria-live="polite" gap={6} align="flex-start">
         <Icon name="alert-circle" size={18} color="error" />
-        <Text variant="secondary" color="error" style={styles.message}>{errorMessage}</Text>
+        <Text variant="secondary" color="error" style={styles.message}>
+          {errorMessage}
+        </Text>
       </Row>
     );
   }

@@ -22,7 +22,15 @@ function parseValue(mode: DateTimePickerProps['mode'], value: string | null): Da
   return parseISO(mode === 'date' ? (value ?? today) : `${today}T${value ?? DEFAULT_TIME}`);
 }
 
-export function NativeDateTimePicker({ mode, title, value, minimumDate, maximumDate, onConfirm, onDismiss }: DateTimePickerProps): ReactElement {
+export function NativeDateTimePicker({
+  mode,
+  title,
+  value,
+  minimumDate,
+  maximumDate,
+  onConfirm,
+  onDismiss,
+}: DateTimePickerProps): ReactElement {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const [selection, setSelection] = useState(() => parseValue(mode, value));
@@ -39,12 +47,25 @@ export function NativeDateTimePicker({ mode, title, value, minimumDate, maximumD
 
   // Android opens its own dialog; iOS renders a view that needs a container.
   if (Platform.OS === 'android') {
-    return <PlatformPicker {...pickerProps} is24Hour onValueChange={(_event, date) => confirmSelection(date)} onDismiss={onDismiss} />;
+    return (
+      <PlatformPicker
+        {...pickerProps}
+        is24Hour
+        onValueChange={(_event, date) => confirmSelection(date)}
+        onDismiss={onDismiss}
+      />
+    );
   }
   return (
     <BottomSheet title={title} onDismiss={onDismiss}>
       <Stack align="center">
-        <PlatformPicker {...pickerProps} display={mode === 'date' ? 'inline' : 'spinner'} accentColor={colors.primary} themeVariant={isDark ? 'dark' : 'light'} onValueChange={(_event, date) => setSelection(date)} />
+        <PlatformPicker
+          {...pickerProps}
+          display={mode === 'date' ? 'inline' : 'spinner'}
+          accentColor={colors.primary}
+          themeVariant={isDark ? 'dark' : 'light'}
+          onValueChange={(_event, date) => setSelection(date)}
+        />
       </Stack>
       <Button label={t('common.done')} onPress={() => confirmSelection(selection)} />
     </BottomSheet>

@@ -11,8 +11,16 @@ function parseNumber(text: string): number | null {
 }
 
 /** A field for whole numbers. The form's value is a number, or null while the field is blank. */
-export function NumberField<Values extends FieldValues, Output>({ control, name, label, hint }: FieldProps<Values, Output>): ReactElement {
-  const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control, name });
+export function NumberField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+}: FieldProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
   const [typedText, setTypedText] = useState('');
   // typedText is outdated once the form sets the value itself, as on reset.
   const text = Object.is(parseNumber(typedText), value) ? typedText : String(value ?? '');
@@ -22,5 +30,16 @@ export function NumberField<Values extends FieldValues, Output>({ control, name,
     onChange(parseNumber(nextText));
   }
 
-  return <TextInput ref={ref} label={label} hint={hint} keyboardType="number-pad" value={text} onChangeText={changeText} onBlur={onBlur} errorMessage={fieldState.error?.message} />;
+  return (
+    <TextInput
+      ref={ref}
+      label={label}
+      hint={hint}
+      keyboardType="number-pad"
+      value={text}
+      onChangeText={changeText}
+      onBlur={onBlur}
+      errorMessage={fieldState.error?.message}
+    />
+  );
 }

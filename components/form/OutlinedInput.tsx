@@ -6,7 +6,9 @@ import { radii } from '@/config/theme';
 
 import { useTheme } from '../useTheme';
 
-export type OutlinedInputProps = Omit<ComponentProps<typeof TextInput>, 'label'> & { label: string };
+export type OutlinedInputProps = Omit<ComponentProps<typeof TextInput>, 'label'> & {
+  label: string;
+};
 
 export function OutlinedInput({ style, ...inputProps }: OutlinedInputProps): ReactElement {
   const { colors } = useTheme();

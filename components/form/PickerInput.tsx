@@ -30,7 +30,18 @@ interface PickerInputProps extends PickerAppearanceProps {
 }
 
 /** A button that looks like an outlined input and opens a picker. */
-export function PickerInput({ label, valueText, icon, onPress, onClear, errorMessage, hint, isDisabled = false, hasMessage = true, flex }: PickerInputProps): ReactElement {
+export function PickerInput({
+  label,
+  valueText,
+  icon,
+  onPress,
+  onClear,
+  errorMessage,
+  hint,
+  isDisabled = false,
+  hasMessage = true,
+  flex,
+}: PickerInputProps): ReactElement {
   const { t } = useTranslation();
 
   function openPicker(): void {
@@ -41,7 +52,13 @@ export function PickerInput({ label, valueText, icon, onPress, onClear, errorMes
   return (
     <Stack gap={6} flex={flex}>
       <Row gap={spacing.tiny}>
-        <Touchable aria-label={label} aria-valuetext={valueText} disabled={isDisabled} onPress={openPicker} style={[styles.fill, isDisabled && styles.disabled]}>
+        <Touchable
+          aria-label={label}
+          aria-valuetext={valueText}
+          disabled={isDisabled}
+          onPress={openPicker}
+          style={[styles.fill, isDisabled && styles.disabled]}
+        >
           <View aria-hidden style={styles.display}>
             <OutlinedInput
               label={label}
@@ -56,7 +73,15 @@ export function PickerInput({ label, valueText, icon, onPress, onClear, errorMes
             />
           </View>
         </Touchable>
-        {onClear && valueText !== '' && <IconButton variant="plain" icon="close" label={t('common.form.clearField', { label })} isDisabled={isDisabled} onPress={onClear} />}
+        {onClear && valueText !== '' && (
+          <IconButton
+            variant="plain"
+            icon="close"
+            label={t('common.form.clearField', { label })}
+            isDisabled={isDisabled}
+            onPress={onClear}
+          />
+        )}
       </Row>
       {hasMessage && <FieldMessage errorMessage={errorMessage} hint={hint} />}
     </Stack>
@@ -66,6 +91,11 @@ export function PickerInput({ label, valueText, icon, onPress, onClear, errorMes
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   display: { pointerEvents: 'none' },
-  content: { minHeight: 56, paddingLeft: spacing.card, paddingRight: spacing.gap, paddingVertical: spacing.gap },
+  content: {
+    minHeight: 56,
+    paddingLeft: spacing.card,
+    paddingRight: spacing.gap,
+    paddingVertical: spacing.gap,
+  },
   disabled: { opacity: 0.55 },
 });

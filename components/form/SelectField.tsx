@@ -12,7 +12,12 @@ interface SelectFieldProps<Value extends OptionValue> extends PickerAppearancePr
   onValueChange?: (value: Value) => void;
 }
 
-export function SelectField<Values extends FieldValues, Output, Value extends OptionValue>({ control, name, onValueChange, ...inputProps }: FieldProps<Values, Output> & SelectFieldProps<Value>): ReactElement {
+export function SelectField<Values extends FieldValues, Output, Value extends OptionValue>({
+  control,
+  name,
+  onValueChange,
+  ...inputProps
+}: FieldProps<Values, Output> & SelectFieldProps<Value>): ReactElement {
   const { field, fieldState } = useController({ control, name });
 
   function changeValue(value: Value): void {
@@ -21,5 +26,12 @@ export function SelectField<Values extends FieldValues, Output, Value extends Op
     onValueChange?.(value);
   }
 
-  return <SelectInput<Value> value={field.value} onChange={changeValue} errorMessage={fieldState.error?.message} {...inputProps} />;
+  return (
+    <SelectInput<Value>
+      value={field.value}
+      onChange={changeValue}
+      errorMessage={fieldState.error?.message}
+      {...inputProps}
+    />
+  );
 }

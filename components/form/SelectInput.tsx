@@ -10,7 +10,12 @@ interface SelectInputProps<Value extends OptionValue> extends PickerAppearancePr
   onChange: (value: NoInfer<Value>) => void;
 }
 
-export function SelectInput<Value extends OptionValue>({ options, value, onChange, ...appearanceProps }: SelectInputProps<Value>): ReactElement {
+export function SelectInput<Value extends OptionValue>({
+  options,
+  value,
+  onChange,
+  ...appearanceProps
+}: SelectInputProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
   function selectValue(selectedValue: Value): void {
@@ -20,8 +25,21 @@ export function SelectInput<Value extends OptionValue>({ options, value, onChang
 
   return (
     <>
-      <PickerInput {...appearanceProps} icon="chevron-down" valueText={options.find((option) => option.value === value)?.label ?? ''} onPress={() => setIsOpen(true)} />
-      {isOpen && <OptionSheet title={appearanceProps.label} options={options} selectedValue={value} onSelect={selectValue} onDismiss={() => setIsOpen(false)} />}
+      <PickerInput
+        {...appearanceProps}
+        icon="chevron-down"
+        valueText={options.find((option) => option.value === value)?.label ?? ''}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={appearanceProps.label}
+          options={options}
+          selectedValue={value}
+          onSelect={selectValue}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

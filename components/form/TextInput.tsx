@@ -8,7 +8,12 @@ import { OutlinedInput, type OutlinedInputProps } from './OutlinedInput';
 
 export type TextInputProps = OutlinedInputProps & FieldMessageProps & { isPassword?: boolean };
 
-export function TextInput({ errorMessage, hint, isPassword = false, ...inputProps }: TextInputProps): ReactElement {
+export function TextInput({
+  errorMessage,
+  hint,
+  isPassword = false,
+  ...inputProps
+}: TextInputProps): ReactElement {
   const { t } = useTranslation();
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const passwordProps: Partial<OutlinedInputProps> = {
@@ -18,7 +23,9 @@ export function TextInput({ errorMessage, hint, isPassword = false, ...inputProp
     right: (
       <PaperTextInput.Icon
         icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
-        accessibilityLabel={t(isPasswordVisible ? 'common.form.hidePassword' : 'common.form.showPassword')}
+        accessibilityLabel={t(
+          isPasswordVisible ? 'common.form.hidePassword' : 'common.form.showPassword',
+        )}
         forceTextInputFocus={false}
         onPress={() => setIsPasswordVisible(!isPasswordVisible)}
       />

@@ -6,7 +6,19 @@ import type { FieldProps } from './FieldProps';
 import type { PickerAppearanceProps } from './PickerInput';
 
 /** The form's value is 'HH:mm'. */
-export function TimeField<Values extends FieldValues, Output>({ control, name, ...inputProps }: FieldProps<Values, Output> & PickerAppearanceProps): ReactElement {
+export function TimeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...inputProps
+}: FieldProps<Values, Output> & PickerAppearanceProps): ReactElement {
   const { field, fieldState } = useController({ control, name });
-  return <DateTimeInput mode="time" value={field.value} onChange={field.onChange} errorMessage={fieldState.error?.message} {...inputProps} />;
+  return (
+    <DateTimeInput
+      mode="time"
+      value={field.value}
+      onChange={field.onChange}
+      errorMessage={fieldState.error?.message}
+      {...inputProps}
+    />
+  );
 }

@@ -2,7 +2,9 @@ import type { TFunction } from 'i18next';
 import type * as z from 'zod/mini';
 
 function isBlank(input: unknown): boolean {
-  return input === undefined || input === null || (typeof input === 'string' && input.trim() === '');
+  return (
+    input === undefined || input === null || (typeof input === 'string' && input.trim() === '')
+  );
 }
 
 /** Translates a built-in zod issue. The schema must be parsed with reportInput. */
@@ -18,12 +20,16 @@ export function describeIssue(issue: z.core.$ZodIssue, t: TFunction): string {
     case 'too_big': {
       const maximum = Number(issue.maximum);
       if (issue.origin === 'string') return t('common.form.tooLong', { maximum });
-      return t(issue.origin === 'array' ? 'common.form.tooMany' : 'common.form.tooBig', { maximum });
+      return t(issue.origin === 'array' ? 'common.form.tooMany' : 'common.form.tooBig', {
+        maximum,
+      });
     }
     case 'invalid_format':
       return t(issue.format === 'email' ? 'common.form.invalidEmail' : 'common.form.invalid');
     case 'invalid_type':
-      return t(typeof issue.input === 'number' ? 'common.form.invalidNumber' : 'common.form.invalid');
+      return t(
+        typeof issue.input === 'number' ? 'common.form.invalidNumber' : 'common.form.invalid',
+      );
     default:
       return t('common.form.invalid');
   }

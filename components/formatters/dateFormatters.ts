@@ -1,6 +1,11 @@
 import type { TFunction } from 'i18next';
 
-import { countDaysBetween, getCalendarDate, getClockTime, getWeekdayIndex } from '@/domain/common/time';
+import {
+  countDaysBetween,
+  getCalendarDate,
+  getClockTime,
+  getWeekdayIndex,
+} from '@/domain/common/time';
 
 /** A date is 'YYYY-MM-DD', a time is 'HH:mm', and a timestamp is ISO 8601, displayed in UTC+2. */
 export interface DateFormatters {
@@ -33,7 +38,11 @@ export interface DateFormatters {
 }
 
 const MAX_DAYS_AGO = 30;
-const WEEKDAY_KEYS = { narrow: 'narrowWeekdays', short: 'shortWeekdays', long: 'weekdays' } as const;
+const WEEKDAY_KEYS = {
+  narrow: 'narrowWeekdays',
+  short: 'shortWeekdays',
+  long: 'weekdays',
+} as const;
 const MONTH_KEYS = { short: 'shortMonths', long: 'months' } as const;
 
 function getYear(date: string): string {
@@ -77,12 +86,15 @@ export function createDateFormatters(t: TFunction): DateFormatters {
     if (dayOffset === 0) return t('common.today');
     if (dayOffset === -1) return t('common.yesterday');
     if (dayOffset === 1) return t('common.tomorrow');
-    return getYear(date) === getYear(today) ? formatDay(date) : `${formatDay(date)} ${getYear(date)}`;
+    return getYear(date) === getYear(today)
+      ? formatDay(date)
+      : `${formatDay(date)} ${getYear(date)}`;
   }
 
   function formatDateRange(startDate: string, endDate: string): string {
     if (startDate === endDate) return formatShortDate(startDate);
-    if (getYear(startDate) !== getYear(endDate)) return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+    if (getYear(startDate) !== getYear(endDate))
+      return `${formatDate(startDate)} – ${formatDate(endDate)}`;
     const isSameMonth = getMonthIndex(startDate) === getMonthIndex(endDate);
     const start = isSameMonth ? formatDayOfMonth(startDate) : formatShortDate(startDate);
     return `${start} – ${formatShortDate(endDate)}`;
@@ -99,7 +111,9 @@ export function createDateFormatters(t: TFunction): DateFormatters {
     if (hourCount < 1) return t('common.timeAgo.minutes', { count: minuteCount });
     if (hourCount < 24) return t('common.timeAgo.hours', { count: hourCount });
     const dayCount = countDaysBetween(getCalendarDate(timestamp), getCalendarDate(now));
-    return dayCount <= MAX_DAYS_AGO ? t('common.timeAgo.days', { count: dayCount }) : formatTimestampDate(timestamp);
+    return dayCount <= MAX_DAYS_AGO
+      ? t('common.timeAgo.days', { count: dayCount })
+      : formatTimestampDate(timestamp);
   }
 
   return {

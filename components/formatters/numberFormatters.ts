@@ -26,7 +26,10 @@ export function createNumberFormatters(t: TFunction): NumberFormatters {
     const remainder = minutes % 60;
     if (remainder === 0) return t('common.units.hours', { hours });
     if (minutes < 60) return t('common.units.minutes', { minutes });
-    return t('common.units.hoursAndMinutes', { hours, minutes: String(remainder).padStart(2, '0') });
+    return t('common.units.hoursAndMinutes', {
+      hours,
+      minutes: String(remainder).padStart(2, '0'),
+    });
   }
 
   function formatFileSize(byteCount: number): string {
@@ -37,7 +40,8 @@ export function createNumberFormatters(t: TFunction): NumberFormatters {
 
   return {
     formatNumber,
-    formatPercent: (percent, fractionDigits = 0) => (percent === null ? '—' : `${percent.toFixed(fractionDigits)}%`),
+    formatPercent: (percent, fractionDigits = 0) =>
+      percent === null ? '—' : `${percent.toFixed(fractionDigits)}%`,
     formatDuration,
     formatHours: (minutes) => formatNumber(Math.floor((minutes * 10) / 60) / 10),
     formatFileSize,
