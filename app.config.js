@@ -1,0 +1,68 @@
+const path = require('node:path');
+
+const APPLICATION_ID = 'za.co.khono.app';
+
+const CAMERA_PERMISSION =
+  'Khono uses the camera to capture evidence of your work, photograph documents and scan QR codes.';
+const MICROPHONE_PERMISSION = 'Khono records sound with the videos that you capture as evidence.';
+const PHOTOS_PERMISSION =
+  'Khono opens your photos so that you can choose evidence and documents to upload.';
+
+// Absolute, because the dev workspace uses this configuration from its own directory.
+function getAssetPath(fileName) {
+  return path.join(__dirname, 'assets', fileName);
+}
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Khono',
+  slug: 'khono',
+  scheme: 'khono',
+  version: require('./package.json').version,
+  platforms: ['android', 'ios'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: getAssetPath('icon.png'),
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // Google's backup would copy training records out of South Africa.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: getAssetPath('adaptive-icon.png'),
+      backgroundColor: '#FF8A37',
+    },
+  },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    'expo-asset',
+    'expo-font',
+    'expo-image',
+    'expo-sharing',
+    'expo-status-bar',
+    'expo-video',
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA_PERMISSION, microphonePermission: MICROPHONE_PERMISSION },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: MICROPHONE_PERMISSION,
+        photosPermission: PHOTOS_PERMISSION,
+      },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'zu', 'af'] }],
+    ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: '#C2410C' }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: getAssetPath('splash-icon.png'), imageWidth: 160, backgroundColor: '#FF8A37' },
+    ],
+  ],
+  experiments: { reactCompiler: true },
+};
