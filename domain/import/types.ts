@@ -1,0 +1,28 @@
+import type { ErrorDetails } from '@/domain/common/errors';
+
+export interface SheetRow {
+  /** The number that a spreadsheet program shows beside the row. */
+  rowNumber: number;
+  cells: string[];
+  /** In a CSV file, such a row has absorbed the rows that follow it. */
+  hasUnmatchedQuote?: boolean;
+}
+
+/** The non-empty rows of one worksheet. */
+export type Sheet = SheetRow[];
+
+export interface RowError extends ErrorDetails {
+  rowNumber: number;
+}
+
+export interface NumberedRecord<Fields> {
+  rowNumber: number;
+  record: Fields;
+}
+
+export interface ParsedList<Fields> {
+  rows: NumberedRecord<Fields>[];
+  errors: RowError[];
+  /** Headings of the columns that the import does not read. */
+  ignoredHeadings: string[];
+}
