@@ -1,11 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { use, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/config/theme';
 
 import { CardSegment } from './CardSegment';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { ErrorBanner } from './ErrorBanner';
 import { buildListItems, type ListGrouping, type ListItem } from './listItems';
 import type { Loadable, PagedLoadable } from './Loadable';
 import { PullToRefresh } from './PullToRefresh';
@@ -40,12 +42,25 @@ export function QueryList<Row>({
   getSectionTitle,
   getSectionDetail,
 }: QueryListProps<Row>): ReactElement {
+  const { t } = useTranslation();
   const paddingBottom = use(ScrollPaddingContext);
   const pagedQuery = 'fetchNextPage' in query ? query : undefined;
   const items = buildListItems(query.data ?? [], { getKey, getSectionTitle, getSectionDetail });
 
   function loadNextPage(): void {
     if (pagedQuery?.hasNextPage && !pagedQuery.isFetchingNextPage) pagedQuery.fetchNextPage();
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (pagedQuery?.isFetchingNextPage) return <Skeleton rowCount={1} />;
+    if (!pagedQuery?.hasNextPage) return null;
+    return (
+      <ErrorBanner
+        title={t('common.states.loadMoreError')}
+        error={query.error}
+        onRetry={loadNextPage}
+      />
+    );
   }
 
   function renderItem({ item }: { item: ListItem<Row> }): ReactElement {
@@ -70,7 +85,8 @@ export function QueryList<Row>({
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      onEndReached={loadNextPage}
+      // After a failure only Retry loads more, so an offline list does not request in a loop.
+      onEndReached={query.error ? undefined : loadNextPage}
       onEndReachedThreshold={0.5}
       // FlashList otherwise scrolls a row that is added at the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -91,7 +107,7 @@ export function QueryList<Row>({
           </View>
         </Stack>
       }
-      ListFooterComponent={pagedQuery?.isFetchingNextPage ? <Skeleton rowCount={1} /> : null}
+      ListFooterComponent={renderFooter()}
     />
   );
 }
