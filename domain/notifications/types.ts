@@ -26,3 +26,6 @@ export interface Notification extends ProviderDocument {
   read: boolean;
   createdAt: Timestamp;
 }
+
+/** The record that a notification opens. */
+export type NotificationTarget = Pick<Notification, 'refCollection' | 'refId' | 'enrolmentId'>;
