@@ -13,6 +13,10 @@ export function getAuditSubject(
   return { id: record.learnerId, fullName: record.learnerName };
 }
 
+export function getPersonIds(actorId: string, subject: PersonReference | null): string[] {
+  return removeDuplicates([actorId, subject?.id ?? actorId]);
+}
+
 export function createPendingEventWrite(
   eventId: string,
   entry: AuditEntry,
@@ -36,6 +40,6 @@ export function createPendingEventWrite(
       reason: entry.reason ?? null,
       details: entry.details,
     },
-    personIds: removeDuplicates([actor.id, subject?.id ?? actor.id]),
+    personIds: getPersonIds(actor.id, subject),
   });
 }

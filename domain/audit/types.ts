@@ -44,8 +44,34 @@ export interface AuditEvent extends PendingAuditEvent {
   hash: string;
 }
 
-/** The last event of a provider's chain. The document id equals providerId. */
-export interface AuditHead extends ProviderDocument {
+/** One event's position and hash. The hash depends on every earlier event. */
+export interface Checkpoint {
   sequenceNumber: number;
   hash: string;
 }
+
+/** The last event of a provider's chain. The document id equals providerId. */
+export interface AuditHead extends ProviderDocument, Checkpoint {}
+
+/** The last verified event. */
+export interface ChainCursor extends Checkpoint {
+  id: string;
+}
+
+export interface ChainBreak {
+  /**
+   * `altered`: the event differs from its hashes. `missing`: no event has this sequenceNumber.
+   * `out_of_order`: the event is intact but was moved or inserted, or its predecessor was replaced.
+   * `checkpoint_mismatch`: the chain is consistent but does not contain the given checkpoint.
+   */
+  kind: 'altered' | 'missing' | 'out_of_order' | 'checkpoint_mismatch';
+  sequenceNumber: number;
+  /** The event at the break or, for a missing event, its nearest neighbour. */
+  eventId: string | null;
+}
+
+export type VerificationResult =
+  { status: 'intact'; verifiedCount: number } | { status: 'broken'; chainBreak: ChainBreak };
+
+export type VerificationResponse =
+  VerificationResult | { status: 'incomplete'; cursor: ChainCursor; totalCount: number };
