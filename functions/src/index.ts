@@ -1,0 +1,13 @@
+// Must stay the first import: a function reads the global options when it is defined.
+import './common/globalOptions';
+
+export { appendPendingAuditEvents } from './audit/appendPendingAuditEvents';
+export { verifyAuditChain } from './audit/verifyAuditChain';
+export { executeCommand } from './commands/executeCommand';
+export {
+  handleLessonProgressWrite,
+  handleNotificationUpdate,
+  handleUserSettingsWrite,
+} from './ownerWrites/triggers';
+export { requestSignInCode } from './signIn/requestSignInCode';
+export { verifySignInCode } from './signIn/verifySignInCode';
