@@ -1,0 +1,36 @@
+import type { RandomSource } from '@/domain/common/random';
+import type { AuthService } from './auth/AuthService';
+import type { CommandClient } from './commands/CommandClient';
+import type { Database } from './database/Database';
+import type { Clock } from './device/Clock';
+import type { Connectivity } from './device/Connectivity';
+import type { Haptics } from './device/Haptics';
+import type { PushService } from './push/PushService';
+import type { KeyValueStorage } from './storage/KeyValueStorage';
+
+/** The services that reach the server. Demo mode replaces every one of them. */
+export interface BackendServices {
+  commands: CommandClient;
+  database: Database;
+}
+
+/** The services that keep a user's data on the phone. Demo mode replaces every one of them. */
+export interface PersistentServices {
+  push: PushService;
+  storage: KeyValueStorage;
+}
+
+/** The phone's capabilities that keep no data. */
+export interface DeviceServices {
+  clock: Clock;
+  connectivity: Connectivity;
+  haptics: Haptics;
+  random: RandomSource;
+}
+
+export type Services = BackendServices & PersistentServices & DeviceServices;
+
+/** All that the app needs from outside. An entry point creates it and hands it to AppRoot. */
+export interface AppServices extends Services {
+  auth: AuthService;
+}

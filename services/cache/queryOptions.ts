@@ -1,0 +1,49 @@
+import type { QueryKey } from '@tanstack/react-query';
+import type { CollectionName, DocumentOf } from '@/domain/database/collections';
+import type { Query } from '@/domain/database/query';
+import type { DocumentReader } from '@/domain/database/reader';
+
+/** The query key starts with the collection, which is how a write finds the queries to refresh. */
+export interface CachedQueryOptions<Data> {
+  queryKey: [CollectionName, ...QueryKey];
+  queryFn(): Promise<Data>;
+  meta: typeof PERSISTED_QUERY_META;
+}
+
+export const PERSISTED_QUERY_META = { isPersisted: true };
+
+export function createDocumentOptions<Collection extends CollectionName>(
+  reader: DocumentReader,
+  collection: Collection,
+  id: string,
+): CachedQueryOptions<DocumentOf<Collection> | null> {
+  return {
+    queryKey: [collection, 'document', id],
+    queryFn: () => reader.getDocument(collection, id),
+    meta: PERSISTED_QUERY_META,
+  };
+}
+
+export function createListOptions<Collection extends CollectionName>(
+  reader: DocumentReader,
+  query: Query<Collection>,
+  cacheKey?: string,
+): CachedQueryOptions<DocumentOf<Collection>[]> {
+  return {
+    queryKey: [query.collection, 'list', cacheKey ?? query],
+    queryFn: () => reader.listDocuments(query),
+    meta: PERSISTED_QUERY_META,
+  };
+}
+
+export function createCountOptions<Collection extends CollectionName>(
+  reader: DocumentReader,
+  query: Query<Collection>,
+  cacheKey?: string,
+): CachedQueryOptions<number> {
+  return {
+    queryKey: [query.collection, 'count', cacheKey ?? query],
+    queryFn: () => reader.countDocuments(query),
+    meta: PERSISTED_QUERY_META,
+  };
+}

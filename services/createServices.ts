@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getRandomBytes } from 'expo-crypto';
+import { systemClock } from './device/Clock';
+import { netInfoConnectivity } from './device/Connectivity';
+import { expoHaptics } from './device/Haptics';
+import type { FirebaseConnection } from './firebase/connectFirebase';
+import { createFirebaseServices } from './firebase/createFirebaseServices';
+import { ExpoPushService } from './push/ExpoPushService';
+import type { AppServices } from './Services';
+
+export function createServices(connection: FirebaseConnection): AppServices {
+  return {
+    ...createFirebaseServices(connection),
+    clock: systemClock,
+    connectivity: netInfoConnectivity,
+    haptics: expoHaptics,
+    push: new ExpoPushService(),
+    random: { getBytes: getRandomBytes },
+    storage: AsyncStorage,
+  };
+}

@@ -1,0 +1,15 @@
+import { createFirebaseAuthService } from '@/services/auth/createFirebaseAuthService';
+import { FirestoreDatabase } from '@/services/database/FirestoreDatabase';
+import type { AppServices, BackendServices } from '@/services/Services';
+import { callFunction } from './callFunction';
+import type { FirebaseConnection } from './connectFirebase';
+
+export function createFirebaseServices(
+  connection: FirebaseConnection,
+): BackendServices & Pick<AppServices, 'auth'> {
+  return {
+    auth: createFirebaseAuthService(connection),
+    commands: { execute: (request) => callFunction(connection, 'executeCommand', request) },
+    database: new FirestoreDatabase(connection),
+  };
+}
