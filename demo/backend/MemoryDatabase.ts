@@ -1,3 +1,4 @@
+import { createSerialRunner } from '@/domain/common/createSerialRunner';
 import type { Unsubscribe } from '@/domain/common/types';
 import type { CollectionName, DocumentOf } from '@/domain/database/collections';
 import type { Query } from '@/domain/database/query';
@@ -10,7 +11,7 @@ import { executeQuery } from './executeQuery';
 export class MemoryDatabase implements ServerDatabase {
   private readonly collections = new Map<CollectionName, Map<string, object>>();
   private readonly listeners = new Set<(writes: Write[]) => void>();
-  private lastTransaction: Promise<unknown> = Promise.resolve();
+  private readonly runSerially = createSerialRunner();
 
   async getDocument<Collection extends CollectionName>(
     collection: Collection,
@@ -35,13 +36,11 @@ export class MemoryDatabase implements ServerDatabase {
   runTransaction<Result>(
     execute: (reader: DocumentReader) => Promise<TransactionOutcome<Result>>,
   ): Promise<Result> {
-    const transaction = this.lastTransaction.then(async () => {
+    return this.runSerially(async () => {
       const { writes, result } = await execute(this);
       this.applyWrites(writes);
       return result;
     });
-    this.lastTransaction = Promise.allSettled([transaction]);
-    return transaction;
   }
 
   commitWrites(writes: Write[]): Promise<void> {

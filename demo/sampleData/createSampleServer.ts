@@ -1,4 +1,5 @@
 import { MemoryServer } from '@/demo/backend/MemoryServer';
+import { appendPendingEvents } from '@/domain/audit/appendPendingEvents';
 import type { RandomSource } from '@/domain/common/random';
 import { setDocument, type Write } from '@/domain/database/writes';
 import { createEmptySummary } from '@/domain/progress/summaries';
@@ -57,5 +58,6 @@ export async function createSampleServer(now: Date, random: RandomSource): Promi
   for (const step of steps) {
     await step.apply(server);
   }
+  await appendPendingEvents(server.database, sampleProvider.id);
   return server;
 }

@@ -1,0 +1,7 @@
+import type { RouteTable } from '@/app/navigation/RouteTable';
+
+export type AccountParamList = {
+  Profile: undefined;
+};
+
+export const accountRoutes: Partial<RouteTable<AccountParamList>> = {};

@@ -1,0 +1,7 @@
+import type { RouteTable } from '@/app/navigation/RouteTable';
+
+export type InsightParamList = {
+  CohortInsight: { cohortId: string };
+};
+
+export const insightRoutes: Partial<RouteTable<InsightParamList>> = {};

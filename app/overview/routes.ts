@@ -1,0 +1,7 @@
+import type { RouteTable } from '@/app/navigation/RouteTable';
+
+export type OverviewParamList = {
+  Overview: undefined;
+};
+
+export const overviewRoutes: Partial<RouteTable<OverviewParamList>> = {};

@@ -1,0 +1,9 @@
+import type { RouteTable } from '@/app/navigation/RouteTable';
+
+export type SignOffParamList = {
+  SignOff: undefined;
+  Apprentices: undefined;
+  SignOffHistory: undefined;
+};
+
+export const signOffRoutes: Partial<RouteTable<SignOffParamList>> = {};

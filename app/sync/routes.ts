@@ -1,0 +1,7 @@
+import type { RouteTable } from '@/app/navigation/RouteTable';
+
+export type SyncParamList = {
+  SyncQueue: undefined;
+};
+
+export const syncRoutes: Partial<RouteTable<SyncParamList>> = {};

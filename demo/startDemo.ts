@@ -1,0 +1,46 @@
+import { appendPendingEvents } from '@/domain/audit/appendPendingEvents';
+import { requireDocument } from '@/domain/database/reader';
+import type { Role, User } from '@/domain/people/types';
+import type { DeviceServices, Services } from '@/services/Services';
+import { UserSession } from '@/services/session/UserSession';
+import { createDemoBackendServices, createDemoPersistentServices } from './createDemoServices';
+import { createSampleServer } from './sampleData/createSampleServer';
+import { SAMPLE_PROVIDER_ID } from './sampleData/provider';
+import { sampleUserByRole } from './sampleData/users';
+
+export interface DemoSession {
+  user: User;
+  services: Services;
+  session: UserSession;
+}
+
+export interface Demo {
+  /** All roles share one sample provider, so each sees what the others did. */
+  openSession(role: Role): Promise<DemoSession>;
+}
+
+/** All of a demo's data is in memory, so dropping the returned object resets it. */
+export async function startDemo(deviceServices: DeviceServices): Promise<Demo> {
+  const { clock, random } = deviceServices;
+  const server = await createSampleServer(clock.getNow(), random);
+  server.database.onCommit((writes) => {
+    if (
+      writes.some(({ type, collection }) => type === 'set' && collection === 'pendingAuditEvents')
+    ) {
+      void appendPendingEvents(server.database, SAMPLE_PROVIDER_ID);
+    }
+  });
+  const persistentServices = createDemoPersistentServices();
+  return {
+    async openSession(role) {
+      const user = await requireDocument(server.database, 'users', sampleUserByRole[role].id);
+      const services: Services = {
+        ...deviceServices,
+        ...persistentServices,
+        ...createDemoBackendServices(server, clock, () => user.id),
+      };
+      // A demo has no sign-in that an error could end.
+      return { user, services, session: await UserSession.open(services, user, () => {}) };
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+import { AppRoot } from '@/app/AppRoot';
+import { firebaseSettings } from '@/config/environment';
+import { createServices } from '@/services/createServices';
+import { connectFirebase } from '@/services/firebase/connectFirebase';
+import { secureStorage } from '@/services/storage/secureStorage';
+
+void preventAutoHideAsync();
+
+const services = createServices(connectFirebase(firebaseSettings, secureStorage));
+
+registerRootComponent(() => createElement(AppRoot, { services, onReady: hideSplashScreen }));

@@ -1,0 +1,22 @@
+import { createDemoPersistentServices } from '@/demo/createDemoServices';
+import { systemClock } from '@/services/device/Clock';
+import { DEFAULT_USER_PREFERENCES } from '@/services/storage/preferences';
+import { PreferenceStore } from '@/services/storage/PreferenceStore';
+import { FakeNetwork } from './FakeNetwork';
+import { testRandom } from './testServer';
+
+/** Returns every service of a phone except those that reach the server. */
+export function createTestDevice() {
+  return {
+    ...createDemoPersistentServices(),
+    clock: systemClock,
+    connectivity: new FakeNetwork(),
+    haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn() },
+    random: testRandom,
+  };
+}
+
+export function skipOnboarding(storage, userId) {
+  const preferences = new PreferenceStore(storage, `users/${userId}`, DEFAULT_USER_PREFERENCES);
+  return preferences.update({ hasSeenOnboarding: true });
+}
