@@ -4,7 +4,8 @@ import type { MediaFile } from '@/domain/media/types';
 
 export const MODULE_KINDS = ['knowledge', 'practical', 'workplace'] as const;
 export type ModuleKind = (typeof MODULE_KINDS)[number];
-export type PublicationStatus = 'draft' | 'published';
+export const PUBLICATION_STATUSES = ['draft', 'published'] as const;
+export type PublicationStatus = (typeof PUBLICATION_STATUSES)[number];
 
 interface ProgrammeContent extends ProviderDocument {
   programmeId: string;
@@ -20,7 +21,8 @@ export interface Module extends ProgrammeContent {
   credits: number;
   tasks: string[];
   /** In lesson order, so that a module list needs no lesson reads. */
-  publishedLessons: { id: string; title: string }[];
+  publishedLessons: LessonReference[];
+  /** An archived module always has the status `draft`. */
   archived: boolean;
 }
 
@@ -33,6 +35,8 @@ export interface Lesson extends ProgrammeContent {
   attachmentKeys: string[];
   attachments: MediaFile[];
 }
+
+export type LessonReference = Pick<Lesson, 'id' | 'title'>;
 
 /** The document id is `${enrolmentId}_${lessonId}`. Written by its owner. */
 export interface LessonProgress extends ProviderDocument {

@@ -1,0 +1,23 @@
+import * as z from 'zod/mini';
+import { idSchema, nameSchema } from '@/domain/common/schemas';
+import { MODULE_KINDS } from '@/domain/learning/types';
+
+export const MAX_MODULES_PER_PROGRAMME = 200;
+export const MAX_TASKS_PER_MODULE = 50;
+const MAX_MODULE_CREDITS = 999;
+
+export const moduleFieldsSchema = z.object({
+  moduleCode: nameSchema,
+  title: nameSchema,
+  kind: z.enum(MODULE_KINDS),
+  credits: z.int().check(z.minimum(0), z.maximum(MAX_MODULE_CREDITS)),
+  tasks: z.array(nameSchema).check(z.maxLength(MAX_TASKS_PER_MODULE)),
+});
+
+export const moduleInputSchema = z.extend(moduleFieldsSchema, {
+  id: idSchema,
+  programmeId: idSchema,
+});
+
+export type ModuleFields = z.infer<typeof moduleFieldsSchema>;
+export type ModuleInput = z.infer<typeof moduleInputSchema>;
