@@ -15,11 +15,14 @@ export interface LearnerDocument extends TrainingRecord {
   fileKey: string;
   file: MediaFile;
   status: 'uploaded' | 'verified' | 'rejected';
-  /** True once a later upload of the same type has replaced this one. */
+  /** A verified copy is superseded by the next verified one; any other by the next upload. */
   superseded: boolean;
   uploadedAt: Timestamp;
   expiresOn: CalendarDate | null;
   reviewerId: string | null;
+  reviewerName: string | null;
+  reviewedAt: Timestamp | null;
+  /** Why the document was rejected. */
   note: string | null;
 }
 

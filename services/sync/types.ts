@@ -19,6 +19,7 @@ export type SyncEntityKind =
   | 'register'
   | 'evidence'
   | 'document'
+  | 'lesson'
   | 'lessonProgress'
   | 'notification'
   | 'settings';
