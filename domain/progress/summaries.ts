@@ -29,6 +29,7 @@ export function createEmptySummary(enrolment: Enrolment): ProgressSummary {
     attendance: { presentCount: 0, lateCount: 0, absentCount: 0, excusedCount: 0 },
     isAtRisk: false,
     approvedMinutes: 0,
+    approvedMinutesByModuleId: {},
     pendingMinutes: 0,
     pendingLogEntryIds: [],
     completedLessonIds: [],

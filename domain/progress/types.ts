@@ -22,6 +22,8 @@ export interface ProgressSummary extends EnrolmentFields {
   /** Derived from attendance and stored, so that a query can filter and sort by it. */
   isAtRisk: boolean;
   approvedMinutes: number;
+  /** Leaves out entries without a module. */
+  approvedMinutesByModuleId: Record<string, number>;
   pendingMinutes: number;
   /** The entries in pendingMinutes, so that the app does not add a queued copy of one again. */
   pendingLogEntryIds: string[];

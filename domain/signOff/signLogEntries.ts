@@ -2,13 +2,14 @@ import * as z from 'zod/mini';
 import { assertActorId } from '@/domain/commands/authorization';
 import { defineCommand } from '@/domain/commands/defineCommand';
 import type { CommandContext, CommandOutcome } from '@/domain/commands/types';
-import { groupBy, removeDuplicates, sumBy } from '@/domain/common/arrays';
+import { groupBy, removeDuplicates } from '@/domain/common/arrays';
 import { AppError } from '@/domain/common/errors';
 import { idSchema, reasonSchema } from '@/domain/common/schemas';
 import { requireDocument } from '@/domain/database/reader';
 import { setDocument, updateDocument, type Write } from '@/domain/database/writes';
 import { createLogEntryAuditEntry } from '@/domain/logbook/auditEntries';
 import { createMentorshipWrite } from '@/domain/logbook/mentorships';
+import { addMinutesByModule, sumMinutes } from '@/domain/logbook/minutes';
 import { createRejectionNotificationWrite } from '@/domain/logbook/notifications';
 import type { LogEntry } from '@/domain/logbook/types';
 import type { User } from '@/domain/people/types';
@@ -45,14 +46,16 @@ async function createTotalsWrites(
     requireDocument(reader, 'progressSummaries', enrolmentId),
   ]);
   const signedEntryIds = signedEntries.map((entry) => entry.id);
-  const signedMinutes = sumBy(signedEntries, (entry) => entry.minutes);
-  const approvedMinutes = sumBy(signedEntries, (entry) =>
-    entry.status === 'approved' ? entry.minutes : 0,
-  );
+  const approvedEntries = signedEntries.filter((entry) => entry.status === 'approved');
+  const approvedMinutes = sumMinutes(approvedEntries);
   return [
     updateDocument('progressSummaries', enrolmentId, {
       approvedMinutes: summary.approvedMinutes + approvedMinutes,
-      pendingMinutes: summary.pendingMinutes - signedMinutes,
+      approvedMinutesByModuleId: addMinutesByModule(
+        summary.approvedMinutesByModuleId,
+        approvedEntries,
+      ),
+      pendingMinutes: summary.pendingMinutes - sumMinutes(signedEntries),
       pendingLogEntryIds: summary.pendingLogEntryIds.filter((id) => !signedEntryIds.includes(id)),
     }),
     await createMentorshipWrite(reader, actor.id, enrolment, approvedMinutes),
