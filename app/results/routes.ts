@@ -4,6 +4,7 @@ export type ResultsParamList = {
   AssessorLearners: undefined;
   Enrolment: undefined;
   LearnerResults: { enrolmentId: string };
+  ResultDetail: { resultId: string };
 };
 
 export const resultsRoutes: Partial<RouteTable<ResultsParamList>> = {};

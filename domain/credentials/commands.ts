@@ -1,1 +1,4 @@
-export const credentialsCommands = {};
+import { issueStatement, reissueStatement } from './issueStatement';
+import { revokeStatement } from './revokeStatement';
+
+export const credentialsCommands = { issueStatement, reissueStatement, revokeStatement };

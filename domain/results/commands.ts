@@ -1,1 +1,3 @@
-export const resultsCommands = {};
+import { recordModuleResult } from './recordModuleResult';
+
+export const resultsCommands = { recordModuleResult };
