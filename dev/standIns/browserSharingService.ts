@@ -23,8 +23,11 @@ export const browserSharingService: SharingService = {
   },
 
   async openShareSheet({ uri, fileName, mimeType }) {
-    const target = mimeType === 'text/csv' ? { download: fileName } : { target: '_blank' };
-    Object.assign(document.createElement('a'), { href: uri, ...target }).click();
+    if (mimeType === 'text/csv') {
+      Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
+    } else {
+      window.open(uri);
+    }
   },
 
   async deleteFiles() {

@@ -37,7 +37,10 @@ const requestFields = { id: idSchema, previewedAttemptCount: z.int().check(z.min
 
 function assertResultsPreviewed(request: StatementRequest, attemptCount: number): void {
   if (attemptCount === 0) {
-    throw new AppError('credentials.no_results', `enrolmentId ${request.enrolmentId} has no results`);
+    throw new AppError(
+      'credentials.no_results',
+      `enrolmentId ${request.enrolmentId} has no results`,
+    );
   }
   if (attemptCount !== request.previewedAttemptCount) {
     throw new AppError(
@@ -115,7 +118,10 @@ export const reissueStatement = defineCommand({
   async execute(input, context) {
     const original = await requireDocument(context.reader, 'statements', input.replacedStatementId);
     assertNotRevoked(original);
-    const statement = await createStatement({ ...input, enrolmentId: original.enrolmentId }, context);
+    const statement = await createStatement(
+      { ...input, enrolmentId: original.enrolmentId },
+      context,
+    );
     const replaced = { ...original, revokedAt: statement.issuedAt, replacementId: statement.id };
     return {
       writes: [

@@ -9,7 +9,10 @@ type StatementChange = 'statement_issued' | 'statement_replaced' | 'statement_re
 
 export function assertNotRevoked({ id, revokedAt }: Statement): void {
   if (revokedAt !== null) {
-    throw new AppError('credentials.already_revoked', `statementId ${id} has revokedAt ${revokedAt}`);
+    throw new AppError(
+      'credentials.already_revoked',
+      `statementId ${id} has revokedAt ${revokedAt}`,
+    );
   }
 }
 
