@@ -6,6 +6,7 @@ import type { Clock } from './device/Clock';
 import type { Connectivity } from './device/Connectivity';
 import type { Haptics } from './device/Haptics';
 import type { PushService } from './push/PushService';
+import type { SpeechService } from './speech/SpeechService';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 
 /** The services that reach the server. Demo mode replaces every one of them. */
@@ -26,6 +27,7 @@ export interface DeviceServices {
   connectivity: Connectivity;
   haptics: Haptics;
   random: RandomSource;
+  speech: SpeechService;
 }
 
 export type Services = BackendServices & PersistentServices & DeviceServices;

@@ -7,6 +7,7 @@ import type { FirebaseConnection } from './firebase/connectFirebase';
 import { createFirebaseServices } from './firebase/createFirebaseServices';
 import { ExpoPushService } from './push/ExpoPushService';
 import type { AppServices } from './Services';
+import { expoSpeech } from './speech/expoSpeech';
 
 export function createServices(connection: FirebaseConnection): AppServices {
   return {
@@ -16,6 +17,7 @@ export function createServices(connection: FirebaseConnection): AppServices {
     haptics: expoHaptics,
     push: new ExpoPushService(),
     random: { getBytes: getRandomBytes },
+    speech: expoSpeech,
     storage: AsyncStorage,
   };
 }

@@ -6,7 +6,7 @@ import type { DocumentType, LearnerDocument } from '@/domain/documents/types';
 import type { Enrolment } from '@/domain/enrolments/types';
 import type { Lesson, LessonProgress, Module } from '@/domain/learning/types';
 import type { LogEntry, Mentorship } from '@/domain/logbook/types';
-import type { MediaUpload } from '@/domain/media/types';
+import type { MediaChunk, MediaUpload } from '@/domain/media/types';
 import type { Notification } from '@/domain/notifications/types';
 import type { Provider, User, UserIdentity } from '@/domain/people/types';
 import type { Evidence } from '@/domain/portfolio/types';
@@ -29,6 +29,7 @@ interface DocumentByCollection {
   lessonProgress: LessonProgress;
   lessons: Lesson;
   logEntries: LogEntry;
+  mediaChunks: MediaChunk;
   mediaUploads: MediaUpload;
   mentorships: Mentorship;
   moduleResults: ModuleResult;

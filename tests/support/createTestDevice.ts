@@ -13,6 +13,7 @@ export function createTestDevice() {
     connectivity: new FakeNetwork(),
     haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn() },
     random: testRandom,
+    speech: { speak: jest.fn(async () => {}) },
   };
 }
 
