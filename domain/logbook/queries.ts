@@ -32,3 +32,14 @@ export function buildLogEntriesOnDateQuery(
     ],
   };
 }
+
+/** A query and not a lookup, because the rules refuse to get an entry that is still only queued. */
+export function buildLogEntryQuery(learnerId: string, entryId: string): Query<'logEntries'> {
+  return {
+    collection: 'logEntries',
+    filters: [
+      ['learnerId', '==', learnerId],
+      ['id', '==', entryId],
+    ],
+  };
+}

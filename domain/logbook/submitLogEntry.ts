@@ -8,6 +8,7 @@ import type { User } from '@/domain/people/types';
 import { getTrainingRecordFields } from '@/domain/progress/summaries';
 import { assertEntryEditable } from './assertEntryEditable';
 import { createLogEntryAuditEntry } from './auditEntries';
+import { getModuleLabel } from './getModuleLabel';
 import { createSignOffRequestWrite } from './notifications';
 import { buildLogEntriesOnDateQuery } from './queries';
 import { logEntryInputSchema } from './schemas';
@@ -43,7 +44,7 @@ async function requireWorkplaceModuleTitle(
       `moduleId ${moduleId} is not a workplace module of programmeId ${enrolment.programmeId}`,
     );
   }
-  return `${module.moduleCode} ${module.title}`;
+  return getModuleLabel(module);
 }
 
 /** Sends a new entry, or a corrected rejected one, to its mentor. */

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EnrolmentGate } from '@/app/home/EnrolmentGate';
+import { useAppNavigation } from '@/app/navigation/useAppNavigation';
+import { Card } from '@/components/Card';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { FloatingButton } from '@/components/FloatingButton';
+import { ListScreen } from '@/components/ListScreen';
+import type { Enrolment } from '@/domain/enrolments/types';
+import { HoursForecast } from './HoursForecast';
+import { HoursProgress } from './HoursProgress';
+import { LogbookListRow } from './LogbookListRow';
+import { useLogbookRows } from './useLogbookRows';
+import { useWeekSections } from './useWeekSections';
+import { useWorkplaceHours } from './useWorkplaceHours';
+import { WeekChart } from './WeekChart';
+
+function Logbook({ enrolment }: { enrolment: Enrolment }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const rowsQuery = useLogbookRows(enrolment);
+  const hours = useWorkplaceHours(enrolment).data;
+  const weekSections = useWeekSections(enrolment);
+  const hasOnlyLocalRows = rowsQuery.data !== undefined && rowsQuery.updatedAt === 0;
+  return (
+    <ListScreen
+      title={t('logbook.title')}
+      floatingButton={
+        <FloatingButton
+          label={t('logbook.logHours')}
+          icon="plus"
+          onPress={() => navigation.navigate('LogEntryForm', {})}
+        />
+      }
+      header={
+        <>
+          {hasOnlyLocalRows && (
+            <ErrorBanner
+              title={t('logbook.sentEntriesLoadError')}
+              error={rowsQuery.error}
+              onRetry={rowsQuery.refetch}
+            />
+          )}
+          {hours && (
+            <Card>
+              <HoursProgress hours={hours} />
+              {rowsQuery.data && !hasOnlyLocalRows && <WeekChart rows={rowsQuery.data} />}
+              <HoursForecast enrolment={enrolment} hours={hours} />
+            </Card>
+          )}
+        </>
+      }
+      query={rowsQuery}
+      hasStaleBanner={!hasOnlyLocalRows}
+      errorTitle={t('logbook.loadError')}
+      empty={{
+        icon: 'clock-outline',
+        title: t('logbook.emptyTitle'),
+        message: t('logbook.emptyMessage'),
+      }}
+      {...weekSections}
+      renderRow={(row) => <LogbookListRow row={row} />}
+    />
+  );
+}
+
+export function LogbookScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EnrolmentGate title={t('logbook.title')} errorTitle={t('logbook.loadError')}>
+      {(enrolment) => <Logbook enrolment={enrolment} />}
+    </EnrolmentGate>
+  );
+}
