@@ -1,3 +1,5 @@
+import { FIREBASE_REGION } from '@/domain/common/region';
+
 /** The `demo-` prefix tells the Firebase CLI and SDKs that no cloud project exists. */
 export const PROJECT_ID = 'demo-khono';
 export const LOOPBACK_HOST = '127.0.0.1';
@@ -37,10 +39,10 @@ export function getPort(serverName: ServerName, portOffset = getPortOffset()): n
 }
 
 /** Returns `host:port` of a local server. */
-export function getAddress(serverName: ServerName, host = LOOPBACK_HOST): string {
-  return `${host}:${getPort(serverName)}`;
+export function getAddress(serverName: ServerName): string {
+  return `${LOOPBACK_HOST}:${getPort(serverName)}`;
 }
 
-export function getFunctionsBaseUrl(host = LOOPBACK_HOST): string {
-  return `http://${getAddress('functions', host)}/${PROJECT_ID}/africa-south1`;
+export function getFunctionsBaseUrl(host = LOOPBACK_HOST, port = getPort('functions')): string {
+  return `http://${host}:${port}/${PROJECT_ID}/${FIREBASE_REGION}`;
 }
