@@ -1,14 +1,27 @@
+import type { AttendanceCounts } from '@/domain/attendance/types';
 import type { Timestamp } from '@/domain/common/time';
 import type { ProviderDocument } from '@/domain/common/types';
 
 export const SESSION_TYPES = ['class', 'practical', 'assessment'] as const;
 export type SessionType = (typeof SESSION_TYPES)[number];
 
-export interface Session extends ProviderDocument {
+export interface RegisterFields {
+  /** `incomplete`: submitted, but a learner on the roster has no mark. */
+  registerStatus: 'not_taken' | 'incomplete' | 'submitted';
+  registerSubmittedAt: Timestamp | null;
+  /** When the server last kept its register over a different copy. An edit resets it to null. */
+  registerConflictAt: Timestamp | null;
+  attendance: AttendanceCounts;
+}
+
+export interface Session extends ProviderDocument, RegisterFields {
   programmeId: string;
   cohortId: string;
   cohortName: string;
   moduleId: string | null;
+  moduleTitle: string | null;
+  /** Shared by the sessions of one weekly repeat. */
+  seriesId: string | null;
   title: string;
   type: SessionType;
   start: Timestamp;
@@ -17,6 +30,5 @@ export interface Session extends ProviderDocument {
   facilitatorId: string;
   facilitatorName: string;
   cancelled: boolean;
-  /** `incomplete`: submitted, but a learner on the roster has no mark. */
-  registerStatus: 'not_taken' | 'incomplete' | 'submitted';
+  cancellationReason: string | null;
 }

@@ -1,0 +1,37 @@
+import type { AttendanceCounts, AttendanceStatus } from './types';
+
+export const EMPTY_COUNTS: AttendanceCounts = {
+  presentCount: 0,
+  lateCount: 0,
+  absentCount: 0,
+  excusedCount: 0,
+};
+
+/** A null previousStatus adds a mark, and a null status removes one. */
+export interface StatusChange {
+  previousStatus: AttendanceStatus | null;
+  status: AttendanceStatus | null;
+}
+
+export function applyStatusChanges(
+  counts: AttendanceCounts,
+  changes: StatusChange[],
+): AttendanceCounts {
+  const updatedCounts = { ...counts };
+  for (const { previousStatus, status } of changes) {
+    if (previousStatus) {
+      updatedCounts[`${previousStatus}Count`] -= 1;
+    }
+    if (status) {
+      updatedCounts[`${status}Count`] += 1;
+    }
+  }
+  return updatedCounts;
+}
+
+export function countStatuses(marks: Pick<StatusChange, 'status'>[]): AttendanceCounts {
+  return applyStatusChanges(
+    EMPTY_COUNTS,
+    marks.map(({ status }) => ({ previousStatus: null, status })),
+  );
+}
