@@ -5,6 +5,8 @@ export type AttendanceParamList = {
   CohortLearners: undefined;
   Register: { sessionId: string };
   Attendance: { enrolmentId: string };
+  OverdueRegisters: undefined;
+  LearnersAtRisk: undefined;
 };
 
 export const attendanceRoutes: Partial<RouteTable<AttendanceParamList>> = {};
