@@ -8,11 +8,14 @@ export function createUser(
     ...fields,
     authSubject: fields.id,
     active: true,
+    accountStatus: 'ready',
+    invitedAt: null,
     mfaEnrolled: false,
     mfaResetAt: null,
     registrationNumber: null,
     programmeIds: [],
     cohortIds: [],
+    hasEntriesToReassign: false,
     searchPrefixes: createSearchPrefixes(fields.fullName, fields.email),
   };
 }

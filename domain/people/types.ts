@@ -1,7 +1,20 @@
+import type { Timestamp } from '@/domain/common/time';
 import type { ProviderDocument } from '@/domain/common/types';
 
 export const ROLES = ['learner', 'facilitator', 'assessor', 'mentor', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
+
+/**
+ * Work on Firebase Auth or SMTP that has not succeeded yet. `sync_pending`: the Auth account's claims
+ * are out of date. `invitation_pending`: an invitation is due too. `email_in_use`: Auth refused the
+ * email address, because another Auth account has it.
+ */
+export const INCOMPLETE_ACCOUNT_STATUSES = [
+  'sync_pending',
+  'invitation_pending',
+  'email_in_use',
+] as const;
+export type AccountStatus = 'ready' | (typeof INCOMPLETE_ACCOUNT_STATUSES)[number];
 
 /** The document id equals providerId. */
 export interface Provider extends ProviderDocument {
@@ -18,6 +31,9 @@ export interface User extends ProviderDocument {
   fullName: string;
   email: string;
   active: boolean;
+  accountStatus: AccountStatus;
+  /** When the SMTP server accepted the latest invitation. */
+  invitedAt: Timestamp | null;
   mfaEnrolled: boolean;
   /** Epoch seconds, the unit of a token's `auth_time`. Earlier sign-ins are refused. */
   mfaResetAt: number | null;
@@ -27,6 +43,8 @@ export interface User extends ProviderDocument {
   programmeIds: string[];
   /** Cohorts that a learner is enrolled in, or in which a facilitator has sessions. */
   cohortIds: string[];
+  /** True for a deactivated mentor to whom pending log entries are still addressed. */
+  hasEntriesToReassign: boolean;
   searchPrefixes: string[];
 }
 

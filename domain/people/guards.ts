@@ -1,0 +1,39 @@
+import type { CommandContext } from '@/domain/commands/types';
+import { AppError } from '@/domain/common/errors';
+import { hasDocuments, type DocumentReader } from '@/domain/database/reader';
+import { buildPeopleQuery, buildUserByEmailQuery } from './queries';
+import type { User } from './types';
+
+export async function assertEmailAvailable(email: string, context: CommandContext): Promise<void> {
+  if (await hasDocuments(context.reader, buildUserByEmailQuery(email))) {
+    throw new AppError('people.email_in_use', 'email belongs to another user');
+  }
+}
+
+export function assertUserActive(user: User): void {
+  if (!user.active) {
+    throw new AppError('people.deactivated', `userId ${user.id} has active false`);
+  }
+}
+
+/** Whoever holds an admin's unlocked phone must not be able to redirect or reset their codes. */
+export function assertOtherUser(user: User, actor: User): void {
+  if (user.id === actor.id) {
+    throw new AppError('people.own_sign_in', `actorId ${actor.id} cannot change their own sign-in`);
+  }
+}
+
+export async function isSoleAdmin(reader: DocumentReader, user: User): Promise<boolean> {
+  if (user.role !== 'admin' || !user.active) {
+    return false;
+  }
+  const query = buildPeopleQuery({ role: 'admin', active: true });
+  const admins = await reader.listDocuments({ ...query, limit: 2 });
+  return admins.length === 1;
+}
+
+export async function assertNotSoleAdmin(reader: DocumentReader, user: User): Promise<void> {
+  if (await isSoleAdmin(reader, user)) {
+    throw new AppError('people.last_admin', `userId ${user.id} is the only active admin`);
+  }
+}
