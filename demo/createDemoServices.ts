@@ -2,6 +2,7 @@ import type { Clock } from '@/services/device/Clock';
 import type { BackendServices, PersistentServices } from '@/services/Services';
 import { createDemoDatabase } from './backend/createDemoDatabase';
 import type { MemoryServer } from './backend/MemoryServer';
+import { createDemoVerificationService } from './createDemoVerificationService';
 import { MemoryPushService } from './MemoryPushService';
 import { MemoryStorage } from './MemoryStorage';
 
@@ -16,6 +17,7 @@ export function createDemoBackendServices(
       execute: (request) => server.executeCommand(getActorId(), request, clock.getNow()),
     },
     database: createDemoDatabase(server, clock),
+    verification: createDemoVerificationService(server.database),
   };
 }
 

@@ -6,13 +6,16 @@ import type { Clock } from './device/Clock';
 import type { Connectivity } from './device/Connectivity';
 import type { Haptics } from './device/Haptics';
 import type { PushService } from './push/PushService';
+import type { SharingService } from './sharing/SharingService';
 import type { SpeechService } from './speech/SpeechService';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
+import type { VerificationService } from './verification/VerificationService';
 
 /** The services that reach the server. Demo mode replaces every one of them. */
 export interface BackendServices {
   commands: CommandClient;
   database: Database;
+  verification: VerificationService;
 }
 
 /** The services that keep a user's data on the phone. Demo mode replaces every one of them. */
@@ -27,6 +30,7 @@ export interface DeviceServices {
   connectivity: Connectivity;
   haptics: Haptics;
   random: RandomSource;
+  sharing: SharingService;
   speech: SpeechService;
 }
 

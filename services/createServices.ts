@@ -7,6 +7,7 @@ import type { FirebaseConnection } from './firebase/connectFirebase';
 import { createFirebaseServices } from './firebase/createFirebaseServices';
 import { ExpoPushService } from './push/ExpoPushService';
 import type { AppServices } from './Services';
+import { expoSharingService } from './sharing/expoSharingService';
 import { expoSpeech } from './speech/expoSpeech';
 
 export function createServices(connection: FirebaseConnection): AppServices {
@@ -17,6 +18,7 @@ export function createServices(connection: FirebaseConnection): AppServices {
     haptics: expoHaptics,
     push: new ExpoPushService(),
     random: { getBytes: getRandomBytes },
+    sharing: expoSharingService,
     speech: expoSpeech,
     storage: AsyncStorage,
   };

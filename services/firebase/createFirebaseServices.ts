@@ -1,6 +1,7 @@
 import { createFirebaseAuthService } from '@/services/auth/createFirebaseAuthService';
 import { FirestoreDatabase } from '@/services/database/FirestoreDatabase';
 import type { AppServices, BackendServices } from '@/services/Services';
+import { createFirebaseVerificationService } from '@/services/verification/createFirebaseVerificationService';
 import { callFunction } from './callFunction';
 import type { FirebaseConnection } from './connectFirebase';
 
@@ -11,5 +12,6 @@ export function createFirebaseServices(
     auth: createFirebaseAuthService(connection),
     commands: { execute: (request) => callFunction(connection, 'executeCommand', request) },
     database: new FirestoreDatabase(connection),
+    verification: createFirebaseVerificationService(connection),
   };
 }

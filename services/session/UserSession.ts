@@ -82,6 +82,7 @@ export class UserSession {
 
   async closeAndClearCache(): Promise<void> {
     this.close();
-    await Promise.all([this.cache.clear(), this.services.push.clearMessages()]);
+    const { push, sharing } = this.services;
+    await Promise.all([this.cache.clear(), push.clearMessages(), sharing.deleteFiles()]);
   }
 }

@@ -3,6 +3,7 @@ import { systemClock } from '@/services/device/Clock';
 import { DEFAULT_USER_PREFERENCES } from '@/services/storage/preferences';
 import { PreferenceStore } from '@/services/storage/PreferenceStore';
 import { FakeNetwork } from './FakeNetwork';
+import { FakeSharingService } from './FakeSharingService';
 import { testRandom } from './testServer';
 
 /** Returns every service of a phone except those that reach the server. */
@@ -13,6 +14,7 @@ export function createTestDevice() {
     connectivity: new FakeNetwork(),
     haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn() },
     random: testRandom,
+    sharing: new FakeSharingService(),
     speech: { speak: jest.fn(async () => {}) },
   };
 }
