@@ -1,5 +1,5 @@
 import type { AuditEntry } from '@/domain/audit/types';
-import type { Module } from '@/domain/learning/types';
+import type { Lesson, Module } from '@/domain/learning/types';
 
 export function createModuleAuditEntry(action: AuditEntry['action'], module: Module): AuditEntry {
   const { programmeId, moduleCode, kind, credits, tasks, order, status } = module;
@@ -9,5 +9,22 @@ export function createModuleAuditEntry(action: AuditEntry['action'], module: Mod
     entityId: module.id,
     label: module.title,
     details: { programmeId, moduleCode, kind, credits, tasks, order, status },
+  };
+}
+
+export function createLessonAuditEntry(action: AuditEntry['action'], lesson: Lesson): AuditEntry {
+  const { moduleId, order, status, body, attachments } = lesson;
+  return {
+    action,
+    entity: 'lessons',
+    entityId: lesson.id,
+    label: lesson.title,
+    details: {
+      moduleId,
+      order,
+      status,
+      characterCount: body.length,
+      attachments: attachments.map((attachment) => attachment.name),
+    },
   };
 }

@@ -17,3 +17,26 @@ export function buildModuleLessonsQuery(moduleId: string): Query<'lessons'> {
     orderBy: [['order', 'asc']],
   };
 }
+
+export function buildActiveProgrammesQuery(): Query<'programmes'> {
+  return {
+    collection: 'programmes',
+    filters: [['archived', '==', false]],
+    orderBy: [['title', 'asc']],
+  };
+}
+
+/** The collections whose documents refer to a module. */
+export const MODULE_RECORD_COLLECTIONS = ['evidence', 'logEntries', 'moduleResults', 'sessions'] as const;
+type ModuleRecordCollection = (typeof MODULE_RECORD_COLLECTIONS)[number];
+
+export function buildModuleRecordsQuery(
+  collection: ModuleRecordCollection,
+  moduleId: string,
+): Query<ModuleRecordCollection> {
+  return { collection, filters: [['moduleId', '==', moduleId]] };
+}
+
+export function buildLessonProgressQuery(lessonId: string): Query<'lessonProgress'> {
+  return { collection: 'lessonProgress', filters: [['lessonId', '==', lessonId]] };
+}

@@ -1,9 +1,11 @@
 import * as z from 'zod/mini';
-import { idSchema, nameSchema } from '@/domain/common/schemas';
-import { MODULE_KINDS } from '@/domain/learning/types';
+import { createRequiredTextSchema, idSchema, nameSchema } from '@/domain/common/schemas';
+import { MODULE_KINDS, PUBLICATION_STATUSES } from '@/domain/learning/types';
 
 export const MAX_MODULES_PER_PROGRAMME = 200;
 export const MAX_TASKS_PER_MODULE = 50;
+export const MAX_LESSONS_PER_MODULE = 50;
+export const MAX_LESSON_BODY_LENGTH = 20_000;
 const MAX_MODULE_CREDITS = 999;
 
 export const moduleFieldsSchema = z.object({
@@ -19,5 +21,17 @@ export const moduleInputSchema = z.extend(moduleFieldsSchema, {
   programmeId: idSchema,
 });
 
+export const lessonFieldsSchema = z.object({
+  title: nameSchema,
+  body: createRequiredTextSchema(MAX_LESSON_BODY_LENGTH),
+});
+
+export const lessonInputSchema = z.extend(lessonFieldsSchema, {
+  id: idSchema,
+  moduleId: idSchema,
+  status: z.enum(PUBLICATION_STATUSES),
+});
+
+export type LessonFields = z.infer<typeof lessonFieldsSchema>;
 export type ModuleFields = z.infer<typeof moduleFieldsSchema>;
 export type ModuleInput = z.infer<typeof moduleInputSchema>;

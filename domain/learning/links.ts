@@ -1,0 +1,18 @@
+export function isSafeLink(url: string): boolean {
+  return /^(https:\/\/|mailto:|tel:)\S+$/i.test(url);
+}
+
+/** Returns the link for a typed web address, email address or phone number; null for anything else. */
+export function parseLink(typedText: string): string | null {
+  const text = typedText.trim();
+  if (isSafeLink(text)) {
+    return text;
+  }
+  if (/^\+?[\d ]{7,}$/.test(text)) {
+    return `tel:${text.replace(/ /g, '')}`;
+  }
+  if (/^[^\s@/:]+@[\w-]+(\.[\w-]+)+$/.test(text)) {
+    return `mailto:${text}`;
+  }
+  return /^[\w-]+(\.[\w-]+)+(\/\S*)?$/.test(text) ? `https://${text}` : null;
+}
