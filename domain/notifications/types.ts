@@ -29,3 +29,5 @@ export interface Notification extends ProviderDocument {
 
 /** The record that a notification opens. */
 export type NotificationTarget = Pick<Notification, 'refCollection' | 'refId' | 'enrolmentId'>;
+
+export type NotificationDraft = Omit<Notification, 'read' | 'createdAt'>;

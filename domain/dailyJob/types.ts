@@ -1,0 +1,28 @@
+import type { DocumentReader } from '@/domain/database/reader';
+import type { ServerDatabase } from '@/domain/database/ServerDatabase';
+import type { Provider, User } from '@/domain/people/types';
+
+export interface PendingSignOff {
+  learnerName: string;
+  entryCount: number;
+}
+
+export type DailyEmailContent =
+  | { type: 'signOffDigest'; pendingSignOffs: PendingSignOff[] }
+  | { type: 'auditCheckpoint'; sequenceNumber: number; hash: string };
+
+export type DailyEmail = DailyEmailContent & { recipient: User; providerName: string };
+
+export interface DailyJobEnvironment {
+  database: ServerDatabase;
+  now: Date;
+  sendEmail: (email: DailyEmail) => Promise<void>;
+}
+
+export interface DailyTaskContext extends DailyJobEnvironment {
+  provider: Provider;
+  /** Reads only the documents of provider. */
+  reader: DocumentReader;
+  /** Records a failure that must not stop the remaining work. */
+  reportError: (error: unknown) => void;
+}
