@@ -4,6 +4,7 @@ import { iteratePages } from '@/domain/database/reader';
 import type { LearnerDocument } from '@/domain/documents/types';
 import type { NotificationDraft } from '@/domain/notifications/types';
 import { createMissingNotifications } from './createMissingNotifications';
+import { buildExpiringDocumentsQuery } from './queries';
 import type { DailyTaskContext } from './types';
 
 const ALERT_LEAD_DAYS = 14;
@@ -40,15 +41,8 @@ async function sendDocumentAlert(context: DailyTaskContext, document: LearnerDoc
 
 export async function sendDocumentAlerts(context: DailyTaskContext): Promise<void> {
   const today = getCalendarDate(context.now);
-  const pages = iteratePages(context.reader, {
-    collection: 'learnerDocuments',
-    filters: [
-      ['expiresOn', '>=', addCalendarDays(today, -CATCH_UP_DAYS)],
-      ['expiresOn', '<=', addCalendarDays(today, ALERT_LEAD_DAYS)],
-    ],
-    orderBy: [['expiresOn', 'asc']],
-  });
-  for await (const documents of pages) {
+  const query = buildExpiringDocumentsQuery(addCalendarDays(today, -CATCH_UP_DAYS), addCalendarDays(today, ALERT_LEAD_DAYS));
+  for await (const documents of iteratePages(context.reader, query)) {
     for (const document of documents) {
       await sendDocumentAlert(context, document).catch(context.reportError);
     }

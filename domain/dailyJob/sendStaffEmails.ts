@@ -1,3 +1,4 @@
+import { appendPendingEvents } from '@/domain/audit/appendPendingEvents';
 import { groupBy } from '@/domain/common/arrays';
 import { getCalendarDate, getWeekStartDate } from '@/domain/common/time';
 import { iteratePages, type DocumentReader } from '@/domain/database/reader';
@@ -59,8 +60,8 @@ export function sendSignOffDigests(context: DailyTaskContext): Promise<void> {
 
 /** Gives admins a copy of the chain's head outside the database. */
 export async function sendAuditCheckpoints(context: DailyTaskContext): Promise<void> {
-  const head = await context.reader.getDocument('auditHeads', context.provider.id);
-  if (!head) return;
+  const head = await appendPendingEvents(context.database, context.provider.id);
+  if (head.sequenceNumber === 0) return;
   await sendMailing(context, {
     id: `auditCheckpoint_${getCalendarDate(context.now)}`,
     role: 'admin',

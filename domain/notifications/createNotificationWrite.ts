@@ -1,9 +1,9 @@
 import { setDocument, type Write } from '@/domain/database/writes';
-import type { Notification } from './types';
+import type { NotificationDraft } from './types';
 
 /** A write with the id of an existing notification replaces it and marks it unread. */
 export function createNotificationWrite(
-  notification: Omit<Notification, 'read' | 'createdAt'>,
+  notification: NotificationDraft,
   now: Date,
 ): Write {
   return setDocument('notifications', {
