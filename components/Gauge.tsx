@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { useTheme } from './useTheme';
 
 const WIDTH = 104;
-const HEIGHT = 88;
+const HEIGHT = 92;
 const CENTER = WIDTH / 2;
 const RADIUS = 42;
 const STROKE_WIDTH = 9;

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   sheet: {
     marginTop: -radii.sheet,
-    paddingTop: spacing.card,
+    paddingTop: spacing.gutter,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },

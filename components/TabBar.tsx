@@ -25,6 +25,7 @@ export function TabBar({
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.gap) }]}
     >
+      <View style={[styles.backdrop, { backgroundColor: colors.background }]} />
       <View
         role="tablist"
         style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.divider }]}
@@ -81,6 +82,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     pointerEvents: 'box-none',
   },
+  backdrop: { position: 'absolute', top: radii.tabBar, left: 0, right: 0, bottom: 0 },
   bar: {
     flexDirection: 'row',
     paddingHorizontal: spacing.tiny,

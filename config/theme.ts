@@ -93,7 +93,7 @@ export const spacing = { tiny: 4, small: 8, gap: 12, card: 16, gutter: 20, large
 
 export const radii = { control: 12, card: 16, tabBar: 25, sheet: 30, pill: 999 } as const;
 
-export const sizes = { button: 52, touchTarget: 48 } as const;
+export const sizes = { button: 52, input: 54, touchTarget: 48 } as const;
 
 export const shadows = {
   card: '0 1px 3px rgba(17, 24, 39, 0.06)',

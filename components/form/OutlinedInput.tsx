@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
-import { radii } from '@/config/theme';
+import { radii, sizes } from '@/config/theme';
 
 import { useTheme } from '../useTheme';
 
@@ -19,7 +19,7 @@ export function OutlinedInput({ style, ...inputProps }: OutlinedInputProps): Rea
       activeOutlineColor={colors.figure}
       outlineStyle={styles.outline}
       contentStyle={inputProps.multiline && styles.multiline}
-      style={[{ backgroundColor: colors.surface }, style]}
+      style={[{ backgroundColor: colors.surface }, !inputProps.multiline && styles.singleLine, style]}
       {...inputProps}
     />
   );
@@ -27,5 +27,6 @@ export function OutlinedInput({ style, ...inputProps }: OutlinedInputProps): Rea
 
 const styles = StyleSheet.create({
   outline: { borderRadius: radii.control },
+  singleLine: { height: sizes.input },
   multiline: { minHeight: 96 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/config/theme';
+import { sizes, spacing } from '@/config/theme';
 
 import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -64,8 +64,8 @@ export function PickerInput({
               label={label}
               value={valueText}
               error={!!errorMessage}
-              render={() => (
-                <Row gap={spacing.tiny} style={styles.content}>
+              render={({ onLayout }) => (
+                <Row gap={spacing.tiny} onLayout={onLayout} style={styles.content}>
                   <Text style={styles.fill}>{valueText}</Text>
                   <Icon name={icon} size={22} color="textSecondary" />
                 </Row>
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   display: { pointerEvents: 'none' },
   content: {
-    minHeight: 56,
+    minHeight: sizes.input,
     paddingLeft: spacing.card,
     paddingRight: spacing.gap,
     paddingVertical: spacing.gap,
