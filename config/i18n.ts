@@ -14,13 +14,6 @@ declare module 'i18next' {
 export const LANGUAGES = ['en', 'zu', 'af'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
-/** Each language's name in that language, so these are never translated. */
-export const LANGUAGE_NAMES: Record<Language, string> = {
-  en: 'English',
-  zu: 'isiZulu',
-  af: 'Afrikaans',
-};
-
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({

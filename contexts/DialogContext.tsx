@@ -1,7 +1,6 @@
 import {
   createContext,
   Fragment,
-  use,
   useState,
   type Dispatch,
   type ReactElement,
@@ -13,6 +12,8 @@ import { ConfirmDialog, type ConfirmOptions } from '@/components/dialogs/Confirm
 import { PromptDialog, type PromptOptions } from '@/components/dialogs/PromptDialog';
 import type { Option } from '@/components/Option';
 import { OptionSheet } from '@/components/OptionSheet';
+
+import { useRequiredContext } from './useRequiredContext';
 
 interface ChooseOptions<Value extends string> {
   title: string;
@@ -81,7 +82,5 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
 }
 
 export function useDialog(): Dialogs {
-  const dialogs = use(DialogContext);
-  if (!dialogs) throw new Error('useDialog requires a DialogProvider ancestor');
-  return dialogs;
+  return useRequiredContext(DialogContext, 'DialogContext');
 }

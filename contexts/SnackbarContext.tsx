@@ -1,4 +1,4 @@
-import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
@@ -8,6 +8,8 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useErrorMessage } from '@/components/useErrorMessage';
 import { radii, spacing } from '@/config/theme';
+
+import { useRequiredContext } from './useRequiredContext';
 
 const MESSAGE_DURATION_MS = 4000;
 const ERROR_DURATION_MS = 12_000;
@@ -79,9 +81,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
 }
 
 export function useSnackbar(): Snackbars {
-  const snackbars = use(SnackbarContext);
-  if (!snackbars) throw new Error('useSnackbar requires a SnackbarProvider ancestor');
-  return snackbars;
+  return useRequiredContext(SnackbarContext, 'SnackbarContext');
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,62 @@
+import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { HeroScreen } from '@/components/HeroScreen';
+import { Row } from '@/components/Row';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { spacing } from '@/config/theme';
+import { ONBOARDING_PAGES, OnboardingIllustration } from './OnboardingIllustration';
+
+const ILLUSTRATION_HEIGHT_RATIO = 0.42;
+
+export function OnboardingScreen({ onFinish }: { onFinish: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const pagerRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [pageIndex, setPageIndex] = useState(0);
+
+  function showNextPage(): void {
+    pagerRef.current?.scrollTo({ x: (pageIndex + 1) * width, animated: false });
+    setPageIndex(pageIndex + 1);
+  }
+
+  return (
+    <ScreenFrame
+      footer={
+        pageIndex < ONBOARDING_PAGES.length - 1 ? (
+          <Row>
+            <Button flex={1} variant="secondary" label={t('common.skip')} onPress={onFinish} />
+            <Button flex={2} label={t('common.next')} onPress={showNextPage} />
+          </Row>
+        ) : (
+          <Button label={t('account.onboarding.finish')} onPress={onFinish} />
+        )
+      }
+    >
+      <ScrollView ref={pagerRef} horizontal pagingEnabled bounces={false} showsHorizontalScrollIndicator={false} onMomentumScrollEnd={({ nativeEvent }) => setPageIndex(Math.round(nativeEvent.contentOffset.x / width))} contentContainerStyle={styles.pages}>
+        {ONBOARDING_PAGES.map((page, index) => (
+          <View key={page} aria-hidden={index !== pageIndex} style={[styles.pages, { width }]}>
+            <HeroScreen
+              hero={
+                <Stack aria-hidden justify="center" style={{ minHeight: height * ILLUSTRATION_HEIGHT_RATIO }}>
+                  <OnboardingIllustration page={page} />
+                </Stack>
+              }
+            >
+              <Stack gap={spacing.small} style={styles.text}>
+                <Text variant="label" color="primary">{t('account.onboarding.position', { pageNumber: index + 1, pageCount: ONBOARDING_PAGES.length })}</Text>
+                <Text role="heading" variant="figure">{t(`account.onboarding.${page}.title`)}</Text>
+                <Text color="textSecondary">{t(`account.onboarding.${page}.message`)}</Text>
+              </Stack>
+            </HeroScreen>
+          </View>
+        ))}
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ pages: { height: '100%' }, text: { marginTop: spacing.gap } });
