@@ -25,8 +25,20 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactEl
           const isNext = index === code.length;
           const outlineColor = isNext ? colors.figure : colors.inputOutline;
           return (
-            <View key={index} style={[styles.box, { backgroundColor: colors.surface, borderWidth: isNext ? 2 : 1, borderColor: hasError ? colors.error : outlineColor }]}>
-              <Text variant="figure" color="figure" align="center" maxFontSizeMultiplier={1.4}>{code[index]}</Text>
+            <View
+              key={index}
+              style={[
+                styles.box,
+                {
+                  backgroundColor: colors.surface,
+                  borderWidth: isNext ? 2 : 1,
+                  borderColor: hasError ? colors.error : outlineColor,
+                },
+              ]}
+            >
+              <Text variant="figure" color="figure" align="center" maxFontSizeMultiplier={1.4}>
+                {code[index]}
+              </Text>
             </View>
           );
         })}

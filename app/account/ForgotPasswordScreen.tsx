@@ -17,26 +17,59 @@ import { StepIntroduction } from './StepIntroduction';
 
 const resetSchema = z.object({ email: emailSchema });
 
-export function ForgotPasswordScreen({ route, navigation }: NativeStackScreenProps<SignInParamList, 'ForgotPassword'>): ReactElement {
+export function ForgotPasswordScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<SignInParamList, 'ForgotPassword'>): ReactElement {
   const { t } = useTranslation();
   const authStore = useAuthStore();
   const { control, handleSubmit } = useZodForm(resetSchema, route.params);
-  const request = useMutation({ mutationFn: (email: string) => authStore.sendPasswordReset(email) });
+  const request = useMutation({
+    mutationFn: (email: string) => authStore.sendPasswordReset(email),
+  });
   const submitForm = handleSubmit(({ email }) => request.mutate(email));
 
   if (request.isSuccess) {
     return (
-      <Screen title={t('account.reset.title')} footer={<Button label={t('account.reset.backToSignIn')} onPress={navigation.goBack} />}>
-        <StepIntroduction icon="email-check-outline" tone="success" title={t('account.checkEmail')} message={t('account.reset.sentMessage', { email: request.variables })} />
+      <Screen
+        title={t('account.reset.title')}
+        footer={<Button label={t('account.reset.backToSignIn')} onPress={navigation.goBack} />}
+      >
+        <StepIntroduction
+          icon="email-check-outline"
+          tone="success"
+          title={t('account.checkEmail')}
+          message={t('account.reset.sentMessage', { email: request.variables })}
+        />
         <Banner tone="info" message={t('account.reset.staffHint')} />
       </Screen>
     );
   }
   return (
-    <Screen title={t('account.reset.title')} footer={<Button label={t('account.reset.send')} isLoading={request.isPending} onPress={submitForm} />}>
-      <StepIntroduction icon="lock-reset" title={t('account.reset.heading')} message={t('account.reset.message')} />
+    <Screen
+      title={t('account.reset.title')}
+      footer={
+        <Button
+          label={t('account.reset.send')}
+          isLoading={request.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <StepIntroduction
+        icon="lock-reset"
+        title={t('account.reset.heading')}
+        message={t('account.reset.message')}
+      />
       <ErrorBanner title={t('account.reset.error')} error={request.error} onRetry={submitForm} />
-      <TextField control={control} name="email" label={t('account.email')} {...EMAIL_INPUT_PROPS} returnKeyType="send" onSubmitEditing={submitForm} />
+      <TextField
+        control={control}
+        name="email"
+        label={t('account.email')}
+        {...EMAIL_INPUT_PROPS}
+        returnKeyType="send"
+        onSubmitEditing={() => submitForm()}
+      />
     </Screen>
   );
 }

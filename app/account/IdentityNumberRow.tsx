@@ -12,20 +12,41 @@ export function IdentityNumberRow(): ReactElement {
   const { t } = useTranslation();
   const { user, session } = useSession();
   const { showError } = useSnackbar();
-  const { mutateAsync, reset, data: identity, isSuccess: isVisible, isPending } = useMutation({
+  const {
+    mutateAsync,
+    reset,
+    data: identity,
+    isSuccess: isVisible,
+    isPending,
+  } = useMutation({
     mutationFn: () => session.reader.getDocument('userIdentities', user.id),
   });
 
   function showNumber(): void {
-    mutateAsync().catch((error) => showError({ title: t('account.profile.identityError'), error, onRetry: showNumber }));
+    mutateAsync().catch((error) =>
+      showError({ title: t('account.profile.identityError'), error, onRetry: showNumber }),
+    );
   }
 
   return (
     <ListRow
       leading={<IconTile icon="card-account-details-outline" tone="figure" />}
       title={t('account.profile.identityNumber')}
-      subtitle={isVisible ? identity?.identityNumber || t('account.profile.noIdentityNumber') : t('account.profile.identityHidden')}
-      action={<IconButton variant="plain" color="textSecondary" icon={isVisible ? 'eye-off-outline' : 'eye-outline'} label={t(isVisible ? 'account.profile.hideIdentity' : 'account.profile.showIdentity')} isLoading={isPending} onPress={isVisible ? reset : showNumber} />}
+      subtitle={
+        isVisible
+          ? identity?.identityNumber || t('account.profile.noIdentityNumber')
+          : t('account.profile.identityHidden')
+      }
+      action={
+        <IconButton
+          variant="plain"
+          color="textSecondary"
+          icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+          label={t(isVisible ? 'account.profile.hideIdentity' : 'account.profile.showIdentity')}
+          isLoading={isPending}
+          onPress={isVisible ? reset : showNumber}
+        />
+      }
     />
   );
 }

@@ -15,12 +15,37 @@ export function MfaEnrolmentScreen({ email }: { email: string }): ReactElement {
   const navigation = useNavigation<NavigationProp<SignInParamList>>();
   const authStore = useAuthStore();
   return (
-    <Screen title={t('account.twoStep')} onBack={() => void authStore.signOut()} footer={<Button label={t('account.enrolment.start')} onPress={() => navigation.navigate('SignInCode')} />}>
-      <StepIntroduction icon="shield-lock-outline" title={t('account.enrolment.heading')} message={t('account.enrolment.message')} />
+    <Screen
+      title={t('account.twoStep')}
+      onBack={() => void authStore.signOut()}
+      footer={
+        <Button
+          label={t('account.enrolment.start')}
+          onPress={() => navigation.navigate('SignInCode')}
+        />
+      }
+    >
+      <StepIntroduction
+        icon="shield-lock-outline"
+        title={t('account.enrolment.heading')}
+        message={t('account.enrolment.message')}
+      />
       <RowGroup>
-        <ListRow leading={<IconTile icon="email-outline" tone="figure" />} title={t('account.enrolment.emailStep')} subtitle={email} />
-        <ListRow leading={<IconTile icon="dialpad" tone="figure" />} title={t('account.enrolment.codeStep')} subtitle={t('account.enrolment.codeStepDetail')} />
-        <ListRow leading={<IconTile icon="repeat" tone="figure" />} title={t('account.enrolment.repeatStep')} subtitle={t('account.enrolment.repeatStepDetail')} />
+        <ListRow
+          leading={<IconTile icon="email-outline" tone="figure" />}
+          title={t('account.enrolment.emailStep')}
+          subtitle={email}
+        />
+        <ListRow
+          leading={<IconTile icon="dialpad" tone="figure" />}
+          title={t('account.enrolment.codeStep')}
+          subtitle={t('account.enrolment.codeStepDetail')}
+        />
+        <ListRow
+          leading={<IconTile icon="repeat" tone="figure" />}
+          title={t('account.enrolment.repeatStep')}
+          subtitle={t('account.enrolment.repeatStepDetail')}
+        />
       </RowGroup>
     </Screen>
   );

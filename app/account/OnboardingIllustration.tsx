@@ -15,7 +15,11 @@ import { spacing } from '@/config/theme';
 export const ONBOARDING_PAGES = ['progress', 'evidence', 'offline'] as const;
 
 /** A picture of the feature, drawn with the components that the learner will meet. */
-export function OnboardingIllustration({ page }: { page: (typeof ONBOARDING_PAGES)[number] }): ReactElement {
+export function OnboardingIllustration({
+  page,
+}: {
+  page: (typeof ONBOARDING_PAGES)[number];
+}): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'account.onboarding.examples' });
   switch (page) {
     case 'progress':
@@ -23,11 +27,21 @@ export function OnboardingIllustration({ page }: { page: (typeof ONBOARDING_PAGE
         <Row align="stretch">
           <Card gap={spacing.tiny} style={styles.gaugeCard}>
             <Gauge percent={62} valueText="62%" label={t('course')} />
-            <Text variant="bodyStrong" align="center">{t('course')}</Text>
+            <Text variant="bodyStrong" align="center">
+              {t('course')}
+            </Text>
           </Card>
           <Card gap={spacing.tiny} style={styles.gaugeCard}>
-            <Gauge percent={87.5} valueText="87.5%" label={t('attendance')} color="success" thresholdPercent={75} />
-            <Text variant="bodyStrong" align="center">{t('attendance')}</Text>
+            <Gauge
+              percent={87.5}
+              valueText="87.5%"
+              label={t('attendance')}
+              color="success"
+              thresholdPercent={75}
+            />
+            <Text variant="bodyStrong" align="center">
+              {t('attendance')}
+            </Text>
           </Card>
         </Row>
       );
@@ -50,7 +64,10 @@ export function OnboardingIllustration({ page }: { page: (typeof ONBOARDING_PAGE
           <ListRow leading={<IconTile icon="clock-outline" />} title={t('clutchTask')}>
             <SyncBadge status="waiting" />
           </ListRow>
-          <ListRow leading={<IconTile icon="clock-check-outline" tone="success" />} title={t('brakeTask')}>
+          <ListRow
+            leading={<IconTile icon="clock-check-outline" tone="success" />}
+            title={t('brakeTask')}
+          >
             <StatusChip tone="success" icon="lock" label={t('approved')} />
           </ListRow>
         </RowGroup>
@@ -58,4 +75,11 @@ export function OnboardingIllustration({ page }: { page: (typeof ONBOARDING_PAGE
   }
 }
 
-const styles = StyleSheet.create({ gaugeCard: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.small, paddingVertical: spacing.large } });
+const styles = StyleSheet.create({
+  gaugeCard: {
+    flex: 1,
+    alignItems: 'center',
+    paddingHorizontal: spacing.small,
+    paddingVertical: spacing.large,
+  },
+});

@@ -36,19 +36,40 @@ export function OnboardingScreen({ onFinish }: { onFinish: () => void }): ReactE
         )
       }
     >
-      <ScrollView ref={pagerRef} horizontal pagingEnabled bounces={false} showsHorizontalScrollIndicator={false} onMomentumScrollEnd={({ nativeEvent }) => setPageIndex(Math.round(nativeEvent.contentOffset.x / width))} contentContainerStyle={styles.pages}>
+      <ScrollView
+        ref={pagerRef}
+        horizontal
+        pagingEnabled
+        bounces={false}
+        showsHorizontalScrollIndicator={false}
+        onMomentumScrollEnd={({ nativeEvent }) =>
+          setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
+        }
+        contentContainerStyle={styles.pages}
+      >
         {ONBOARDING_PAGES.map((page, index) => (
           <View key={page} aria-hidden={index !== pageIndex} style={[styles.pages, { width }]}>
             <HeroScreen
               hero={
-                <Stack aria-hidden justify="center" style={{ minHeight: height * ILLUSTRATION_HEIGHT_RATIO }}>
+                <Stack
+                  aria-hidden
+                  justify="center"
+                  style={{ minHeight: height * ILLUSTRATION_HEIGHT_RATIO }}
+                >
                   <OnboardingIllustration page={page} />
                 </Stack>
               }
             >
               <Stack gap={spacing.small} style={styles.text}>
-                <Text variant="label" color="primary">{t('account.onboarding.position', { pageNumber: index + 1, pageCount: ONBOARDING_PAGES.length })}</Text>
-                <Text role="heading" variant="figure">{t(`account.onboarding.${page}.title`)}</Text>
+                <Text variant="label" color="primary">
+                  {t('account.onboarding.position', {
+                    pageNumber: index + 1,
+                    pageCount: ONBOARDING_PAGES.length,
+                  })}
+                </Text>
+                <Text role="heading" variant="figure">
+                  {t(`account.onboarding.${page}.title`)}
+                </Text>
                 <Text color="textSecondary">{t(`account.onboarding.${page}.message`)}</Text>
               </Stack>
             </HeroScreen>

@@ -18,10 +18,20 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
       <Row gap={spacing.card}>
         <Avatar name={user.fullName} size={60} />
         <Stack flex={1} gap={2}>
-          <Text variant="chip" color="heroAccent">{provider ? `${roleName} · ${provider.name}` : roleName}</Text>
-          <Text variant="header" color="onHero">{user.fullName}</Text>
-          <Text variant="secondary" color="onHeroSecondary">{user.email}</Text>
-          {!!user.registrationNumber && <Text variant="secondary" color="onHeroSecondary">{t('account.profile.registrationNumber', { number: user.registrationNumber })}</Text>}
+          <Text variant="chip" color="heroAccent">
+            {provider ? `${roleName} · ${provider.name}` : roleName}
+          </Text>
+          <Text variant="header" color="onHero">
+            {user.fullName}
+          </Text>
+          <Text variant="secondary" color="onHeroSecondary">
+            {user.email}
+          </Text>
+          {!!user.registrationNumber && (
+            <Text variant="secondary" color="onHeroSecondary">
+              {t('account.profile.registrationNumber', { number: user.registrationNumber })}
+            </Text>
+          )}
         </Stack>
       </Row>
     </Card>

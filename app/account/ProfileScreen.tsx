@@ -23,7 +23,10 @@ export function ProfileScreen(): ReactElement {
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('account.signOut.question'),
-      message: unsentCount > 0 ? t('account.signOut.unsentMessage', { count: unsentCount }) : t('account.signOut.message'),
+      message:
+        unsentCount > 0
+          ? t('account.signOut.unsentMessage', { count: unsentCount })
+          : t('account.signOut.message'),
       confirmLabel: t('account.signOut.action'),
       isDestructive: true,
     });
@@ -35,17 +38,40 @@ export function ProfileScreen(): ReactElement {
       <ProfileCard user={user} />
       {user.role === 'learner' && <TrainingLinks />}
       <RowGroup>
-        <ListRow leading={<IconTile icon="cog-outline" tone="figure" />} title={t('settings.title')} onPress={() => navigation.navigate('Settings')} />
         <ListRow
-          leading={unsentCount > 0 ? <IconTile icon="cloud-upload-outline" tone="warning" /> : <IconTile icon="cloud-check-outline" tone="figure" />}
+          leading={<IconTile icon="cog-outline" tone="figure" />}
+          title={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+        <ListRow
+          leading={
+            unsentCount > 0 ? (
+              <IconTile icon="cloud-upload-outline" tone="warning" />
+            ) : (
+              <IconTile icon="cloud-check-outline" tone="figure" />
+            )
+          }
           title={t('account.profile.sync')}
-          subtitle={unsentCount > 0 ? t('account.profile.unsent', { count: unsentCount }) : t('account.profile.allSent')}
+          subtitle={
+            unsentCount > 0
+              ? t('account.profile.unsent', { count: unsentCount })
+              : t('account.profile.allSent')
+          }
           onPress={() => navigation.navigate('SyncQueue')}
         />
-        <ListRow leading={<IconTile icon="qrcode-scan" tone="figure" />} title={t('account.profile.scanner')} onPress={() => navigation.navigate('StatementScanner')} />
+        <ListRow
+          leading={<IconTile icon="qrcode-scan" tone="figure" />}
+          title={t('account.profile.scanner')}
+          onPress={() => navigation.navigate('StatementScanner')}
+        />
         <IdentityNumberRow />
       </RowGroup>
-      <Button variant="destructive" icon="logout" label={t(isDemo ? 'account.signOut.exitDemo' : 'account.signOut.action')} onPress={isDemo ? signOut : confirmSignOut} />
+      <Button
+        variant="destructive"
+        icon="logout"
+        label={t(isDemo ? 'account.signOut.exitDemo' : 'account.signOut.action')}
+        onPress={isDemo ? signOut : confirmSignOut}
+      />
     </Screen>
   );
 }

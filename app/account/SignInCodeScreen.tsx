@@ -49,17 +49,47 @@ export function SignInCodeScreen({ email }: { email: string }): ReactElement {
     <Screen
       title={t('account.twoStep')}
       onBack={() => void authStore.signOut()}
-      footer={<Button label={t('account.code.verify')} isDisabled={code.length < CODE_LENGTH} isLoading={verification.isPending} onPress={() => verification.mutate(code)} />}
+      footer={
+        <Button
+          label={t('account.code.verify')}
+          isDisabled={code.length < CODE_LENGTH}
+          isLoading={verification.isPending}
+          onPress={() => verification.mutate(code)}
+        />
+      }
     >
-      <StepIntroduction icon="email-lock-outline" title={t('account.checkEmail')} message={t(request.isSent ? 'account.code.sent' : 'account.code.sending', { email })} />
-      <ErrorBanner title={t('account.code.sendError')} error={request.error} onRetry={isTransientError(request.error) ? resendCode : undefined} />
+      <StepIntroduction
+        icon="email-lock-outline"
+        title={t('account.checkEmail')}
+        message={t(request.isSent ? 'account.code.sent' : 'account.code.sending', { email })}
+      />
+      <ErrorBanner
+        title={t('account.code.sendError')}
+        error={request.error}
+        onRetry={isTransientError(request.error) ? resendCode : undefined}
+      />
       <CodeInput code={code} hasError={isRefused} onChange={changeCode} />
       {isRefused && <FieldMessage errorMessage={getErrorMessage(verification.error)} />}
-      {canRetry && <ErrorBanner title={t('account.code.verifyError')} error={verification.error} onRetry={() => verification.mutate(code)} />}
+      {canRetry && (
+        <ErrorBanner
+          title={t('account.code.verifyError')}
+          error={verification.error}
+          onRetry={() => verification.mutate(code)}
+        />
+      )}
       {request.resendAfterSeconds > 0 ? (
-        <Text variant="secondary" align="center">{t('account.code.resendAfter', { countdown: formatCountdown(request.resendAfterSeconds) })}</Text>
+        <Text variant="secondary" align="center">
+          {t('account.code.resendAfter', {
+            countdown: formatCountdown(request.resendAfterSeconds),
+          })}
+        </Text>
       ) : (
-        <Button variant="text" label={t('account.code.resend')} isLoading={request.isPending} onPress={resendCode} />
+        <Button
+          variant="text"
+          label={t('account.code.resend')}
+          isLoading={request.isPending}
+          onPress={resendCode}
+        />
       )}
     </Screen>
   );

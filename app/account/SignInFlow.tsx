@@ -16,7 +16,9 @@ import { SignInScreen } from './SignInScreen';
 const Stack = createNativeStackNavigator<SignInParamList>();
 
 // A gcTime of 0 removes a finished mutation, whose variables include the password.
-const queryClient = new QueryClient({ defaultOptions: { mutations: { networkMode: 'always', gcTime: 0 } } });
+const queryClient = new QueryClient({
+  defaultOptions: { mutations: { networkMode: 'always', gcTime: 0 } },
+});
 
 export function SignInFlow({ onStartDemo }: { onStartDemo: () => void }): ReactElement {
   const theme = useTheme();
@@ -27,12 +29,20 @@ export function SignInFlow({ onStartDemo }: { onStartDemo: () => void }): ReactE
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {authState.status === 'codeRequired' ? (
             <>
-              {!authState.user.mfaEnrolled && <Stack.Screen name="MfaEnrolment">{() => <MfaEnrolmentScreen email={authState.user.email} />}</Stack.Screen>}
-              <Stack.Screen name="SignInCode">{() => <SignInCodeScreen email={authState.user.email} />}</Stack.Screen>
+              {!authState.user.mfaEnrolled && (
+                <Stack.Screen name="MfaEnrolment">
+                  {() => <MfaEnrolmentScreen email={authState.user.email} />}
+                </Stack.Screen>
+              )}
+              <Stack.Screen name="SignInCode">
+                {() => <SignInCodeScreen email={authState.user.email} />}
+              </Stack.Screen>
             </>
           ) : (
             <>
-              <Stack.Screen name="SignIn">{() => <SignInScreen onStartDemo={onStartDemo} />}</Stack.Screen>
+              <Stack.Screen name="SignIn">
+                {() => <SignInScreen onStartDemo={onStartDemo} />}
+              </Stack.Screen>
               <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
               <Stack.Screen name="Privacy" component={PrivacyScreen} />
             </>

@@ -21,9 +21,16 @@ export function SignInScreen({ onStartDemo }: { onStartDemo: () => void }): Reac
   return (
     <HeroScreen
       actions={
-        <Touchable aria-label={t('settings.language')} aria-valuetext={languageName} onPress={chooseLanguage} style={styles.languageButton}>
+        <Touchable
+          aria-label={t('settings.language')}
+          aria-valuetext={languageName}
+          onPress={chooseLanguage}
+          style={styles.languageButton}
+        >
           <Icon name="web" size={20} color="onHeader" />
-          <Text variant="label" color="onHeader">{languageName}</Text>
+          <Text variant="label" color="onHeader">
+            {languageName}
+          </Text>
           <Icon name="chevron-down" size={20} color="onHeader" />
         </Touchable>
       }
@@ -31,25 +38,41 @@ export function SignInScreen({ onStartDemo }: { onStartDemo: () => void }): Reac
         <Stack style={styles.brand}>
           <Logo />
           <Stack gap={2}>
-            <Text variant="display" color="onHeader">{t('common.appName')}</Text>
+            <Text variant="display" color="onHeader">
+              {t('common.appName')}
+            </Text>
             <Text color="onHeader">{t('account.tagline')}</Text>
           </Stack>
         </Stack>
       }
     >
-      <Text role="heading" variant="title" style={styles.heading}>{t('account.signIn.title')}</Text>
+      <Text role="heading" variant="title" style={styles.heading}>
+        {t('account.signIn.title')}
+      </Text>
       <SignInForm onForgotPassword={(email) => navigation.navigate('ForgotPassword', { email })} />
       <Button variant="secondary" label={t('demo.start')} onPress={onStartDemo} />
       <Stack gap={0} style={styles.footnote}>
-        <Text variant="secondary" align="center">{t('account.signIn.accountHint')}</Text>
-        <Button variant="text" label={t('settings.privacy.title')} onPress={() => navigation.navigate('Privacy')} />
+        <Text variant="secondary" align="center">
+          {t('account.signIn.accountHint')}
+        </Text>
+        <Button
+          variant="text"
+          label={t('settings.privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
       </Stack>
     </HeroScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  languageButton: { minHeight: sizes.touchTarget, marginTop: -spacing.gap, flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
+  languageButton: {
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.gap,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tiny,
+  },
   brand: { marginBottom: spacing.large },
   heading: { marginTop: spacing.small },
   footnote: { marginTop: spacing.small },

@@ -13,12 +13,23 @@ interface StepIntroductionProps {
   message: string;
 }
 
-export function StepIntroduction({ icon, tone, title, message }: StepIntroductionProps): ReactElement {
+export function StepIntroduction({
+  icon,
+  tone,
+  title,
+  message,
+}: StepIntroductionProps): ReactElement {
   return (
     <Stack gap={spacing.small} style={styles.introduction}>
-      <Stack align="center"><IconTile icon={icon} tone={tone} size={80} isRound /></Stack>
-      <Text role="heading" variant="title" align="center">{title}</Text>
-      <Text color="textSecondary" align="center">{message}</Text>
+      <Stack align="center">
+        <IconTile icon={icon} tone={tone} size={80} isRound />
+      </Stack>
+      <Text role="heading" variant="title" align="center">
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
     </Stack>
   );
 }

@@ -23,17 +23,40 @@ export function TrainingLinks(): ReactElement {
     const selectedEnrolmentId = await choose({
       title: t('account.profile.switchEnrolment'),
       selectedValue: currentEnrolment?.id,
-      options: enrolments.map(({ id, programmeTitle, cohortName, startDate }) => ({ value: id, label: programmeTitle, description: `${cohortName} · ${formatMonthYear(startDate)}` })),
+      options: enrolments.map(({ id, programmeTitle, cohortName, startDate }) => ({
+        value: id,
+        label: programmeTitle,
+        description: `${cohortName} · ${formatMonthYear(startDate)}`,
+      })),
     });
     if (selectedEnrolmentId) updatePreferences({ selectedEnrolmentId });
   }
 
   return (
     <RowGroup>
-      <ListRow leading={<IconTile icon="school-outline" />} title={t('account.profile.enrolment')} subtitle={currentEnrolment?.programmeTitle} onPress={() => navigation.navigate('Enrolment')} />
-      {enrolments.length > 1 && <ListRow leading={<IconTile icon="swap-horizontal" />} title={t('account.profile.switchEnrolment')} onPress={switchEnrolment} />}
-      <ListRow leading={<IconTile icon="file-document-outline" />} title={t('account.profile.documents')} onPress={() => navigation.navigate('Documents')} />
-      <ListRow leading={<IconTile icon="certificate-outline" />} title={t('account.profile.credentials')} onPress={() => navigation.navigate('Credentials')} />
+      <ListRow
+        leading={<IconTile icon="school-outline" />}
+        title={t('account.profile.enrolment')}
+        subtitle={currentEnrolment?.programmeTitle}
+        onPress={() => navigation.navigate('Enrolment')}
+      />
+      {enrolments.length > 1 && (
+        <ListRow
+          leading={<IconTile icon="swap-horizontal" />}
+          title={t('account.profile.switchEnrolment')}
+          onPress={switchEnrolment}
+        />
+      )}
+      <ListRow
+        leading={<IconTile icon="file-document-outline" />}
+        title={t('account.profile.documents')}
+        onPress={() => navigation.navigate('Documents')}
+      />
+      <ListRow
+        leading={<IconTile icon="certificate-outline" />}
+        title={t('account.profile.credentials')}
+        onPress={() => navigation.navigate('Credentials')}
+      />
     </RowGroup>
   );
 }

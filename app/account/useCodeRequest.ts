@@ -30,8 +30,15 @@ export function useCodeRequest(): CodeRequest {
   const authStore = useAuthStore();
   const { clock } = useServices();
   const [nowMs, setNowMs] = useState(() => clock.getNow().getTime());
-  const { mutate, data: resendAtMs = 0, isPending, isSuccess, error } = useMutation({
-    mutationFn: async () => (await requestCodeUnlessRecent(authStore)) * 1000 + clock.getNow().getTime(),
+  const {
+    mutate,
+    data: resendAtMs = 0,
+    isPending,
+    isSuccess,
+    error,
+  } = useMutation({
+    mutationFn: async () =>
+      (await requestCodeUnlessRecent(authStore)) * 1000 + clock.getNow().getTime(),
     onSuccess: () => setNowMs(clock.getNow().getTime()),
   });
 
@@ -42,5 +49,11 @@ export function useCodeRequest(): CodeRequest {
     return () => clearInterval(timer);
   }, [clock]);
 
-  return { requestCode: mutate, isPending, isSent: isSuccess, error, resendAfterSeconds: Math.max(Math.ceil((resendAtMs - nowMs) / 1000), 0) };
+  return {
+    requestCode: mutate,
+    isPending,
+    isSent: isSuccess,
+    error,
+    resendAfterSeconds: Math.max(Math.ceil((resendAtMs - nowMs) / 1000), 0),
+  };
 }

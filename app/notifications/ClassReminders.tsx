@@ -6,7 +6,10 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useToday } from '@/contexts/useNow';
 import { getClockTime } from '@/domain/common/time';
-import { buildFacilitatorReminderSessionsQuery, buildLearnerReminderSessionsQuery } from '@/domain/notifications/queries';
+import {
+  buildFacilitatorReminderSessionsQuery,
+  buildLearnerReminderSessionsQuery,
+} from '@/domain/notifications/queries';
 import { getReminderTime } from '@/domain/notifications/reminders';
 import type { Session } from '@/domain/schedule/types';
 import type { PushMessage } from '@/services/push/PushService';
@@ -29,7 +32,10 @@ function useScheduledReminders(sessions: Session[] | undefined): void {
         id: `session_${session.id}`,
         userId,
         title: session.title,
-        body: t('notifications.reminderBody', { time: getClockTime(session.start), venue: session.venue }),
+        body: t('notifications.reminderBody', {
+          time: getClockTime(session.start),
+          venue: session.venue,
+        }),
         target: { refCollection: 'sessions', refId: session.id, enrolmentId: null },
         notificationId: null,
       };
@@ -41,7 +47,9 @@ function useScheduledReminders(sessions: Session[] | undefined): void {
 
 function LearnerReminders(): null {
   const today = useToday();
-  const cohortIds = useOwnEnrolments().data?.filter(({ status }) => status === 'active').map(({ cohortId }) => cohortId);
+  const cohortIds = useOwnEnrolments()
+    .data?.filter(({ status }) => status === 'active')
+    .map(({ cohortId }) => cohortId);
   const query = cohortIds?.length ? buildLearnerReminderSessionsQuery(cohortIds, today) : null;
   const { data: sessions } = useDocuments(query, { isLive: true, cacheKey: 'reminders' });
   useScheduledReminders(cohortIds?.length === 0 ? [] : sessions);

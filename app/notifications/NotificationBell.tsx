@@ -9,6 +9,13 @@ export function NotificationBell(): ReactElement {
   const navigation = useAppNavigation();
   const unreadCount = useUnreadCount();
   return (
-    <IconButton icon="bell-outline" label={unreadCount > 0 ? t('notifications.bellLabel', { unreadCount }) : t('notifications.title')} badgeCount={unreadCount} onPress={() => navigation.navigate('Notifications')} />
+    <IconButton
+      icon="bell-outline"
+      label={
+        unreadCount > 0 ? t('notifications.bellLabel', { unreadCount }) : t('notifications.title')
+      }
+      badgeCount={unreadCount}
+      onPress={() => navigation.navigate('Notifications')}
+    />
   );
 }

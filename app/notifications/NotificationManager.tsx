@@ -22,7 +22,10 @@ function usePushHandlers(): void {
   });
 
   useEffect(() => push.onOpen((message) => openMessage(message)), [push]);
-  useEffect(() => push.onReceive(({ target }) => void session.refreshCollections([target.refCollection])), [push, session]);
+  useEffect(
+    () => push.onReceive(({ target }) => void session.refreshCollections([target.refCollection])),
+    [push, session],
+  );
 }
 
 function usePermissionPrompt(isEnabled: boolean): void {

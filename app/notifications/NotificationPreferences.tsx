@@ -20,7 +20,11 @@ export function NotificationPreferences(): ReactElement {
     <>
       <SectionHeader title={t('notifications.title')} />
       <PushPermissionBanner />
-      <QueryState query={mutedKindsQuery} errorTitle={t('notifications.preferencesError')} skeletonRowCount={1}>
+      <QueryState
+        query={mutedKindsQuery}
+        errorTitle={t('notifications.preferencesError')}
+        skeletonRowCount={1}
+      >
         {(mutedKinds) => (
           <RowGroup>
             {NOTIFICATION_KINDS_BY_ROLE[role].map((kind) => (
@@ -29,7 +33,13 @@ export function NotificationPreferences(): ReactElement {
                 leading={<NotificationKindTile kind={kind} />}
                 title={t(`notifications.kinds.${kind}`)}
                 value={!mutedKinds.includes(kind)}
-                onChange={(isEnabled) => saveMutedKinds(isEnabled ? mutedKinds.filter((mutedKind) => mutedKind !== kind) : [...mutedKinds, kind])}
+                onChange={(isEnabled) =>
+                  saveMutedKinds(
+                    isEnabled
+                      ? mutedKinds.filter((mutedKind) => mutedKind !== kind)
+                      : [...mutedKinds, kind],
+                  )
+                }
               />
             ))}
           </RowGroup>

@@ -28,7 +28,9 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       subtitle={message}
       trailing={
         <Stack align="flex-end" gap={spacing.small}>
-          <Text variant={read ? 'caption' : 'chip'} color={read ? 'textSecondary' : 'primary'}>{getClockTime(createdAt)}</Text>
+          <Text variant={read ? 'caption' : 'chip'} color={read ? 'textSecondary' : 'primary'}>
+            {getClockTime(createdAt)}
+          </Text>
           {!read && <Icon name="circle" size={12} color="primary" />}
         </Stack>
       }

@@ -24,8 +24,9 @@ export function NotificationsScreen(): ReactElement {
   const { markAllRead, isPending } = useMarkAllRead();
   const unreadCount = useUnreadCount();
   const queuedReadIds = useQueuedReadIds();
-  const notificationsQuery = mapLoadable(usePagedDocuments(buildNotificationsQuery(user.id)), (rows) =>
-    rows.map((row) => ({ ...row, read: row.read || queuedReadIds.includes(row.id) })),
+  const notificationsQuery = mapLoadable(
+    usePagedDocuments(buildNotificationsQuery(user.id)),
+    (rows) => rows.map((row) => ({ ...row, read: row.read || queuedReadIds.includes(row.id) })),
   );
 
   function openNotification(notification: Notification): void {
@@ -36,13 +37,31 @@ export function NotificationsScreen(): ReactElement {
   return (
     <ListScreen
       title={t('notifications.title')}
-      actions={unreadCount > 0 && <IconButton icon="check-all" label={t('notifications.markAllRead')} isLoading={isPending} onPress={markAllRead} />}
+      actions={
+        unreadCount > 0 && (
+          <IconButton
+            icon="check-all"
+            label={t('notifications.markAllRead')}
+            isLoading={isPending}
+            onPress={markAllRead}
+          />
+        )
+      }
       query={notificationsQuery}
       errorTitle={t('notifications.loadError')}
-      empty={{ icon: 'bell-outline', title: t('notifications.emptyTitle'), message: t('notifications.emptyMessage') }}
+      empty={{
+        icon: 'bell-outline',
+        title: t('notifications.emptyTitle'),
+        message: t('notifications.emptyMessage'),
+      }}
       getKey={(notification) => notification.id}
       getSectionTitle={({ createdAt }) => formatRelativeDay(getCalendarDate(createdAt), now)}
-      renderRow={(notification) => <NotificationRow notification={notification} onPress={() => openNotification(notification)} />}
+      renderRow={(notification) => (
+        <NotificationRow
+          notification={notification}
+          onPress={() => openNotification(notification)}
+        />
+      )}
     />
   );
 }

@@ -4,7 +4,10 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import type { Timestamp } from '@/domain/common/time';
 import { restrictQueryToProvider } from '@/domain/database/query';
-import { buildNewNotificationsQuery, buildNotificationsQuery } from '@/domain/notifications/queries';
+import {
+  buildNewNotificationsQuery,
+  buildNotificationsQuery,
+} from '@/domain/notifications/queries';
 import type { Notification } from '@/domain/notifications/types';
 import { formatNotificationMessage } from './formatNotificationMessage';
 import { loadMutedKinds } from './useMutedKinds';
@@ -29,12 +32,21 @@ export function useIncomingNotifications(): void {
     for (const notification of notifications) {
       const { id, userId, kind, read, title, refCollection, refId, enrolmentId } = notification;
       if (read || mutedKinds.includes(kind)) continue;
-      await push.showMessage({ id, userId, title, body: formatNotificationMessage(notification, t), target: { refCollection, refId, enrolmentId }, notificationId: id });
+      await push.showMessage({
+        id,
+        userId,
+        title,
+        body: formatNotificationMessage(notification, t),
+        target: { refCollection, refId, enrolmentId },
+        notificationId: id,
+      });
     }
   }
 
   // After a failure the reload fails for the same reason, which the list then shows with Retry.
-  const refreshNotifications = useEffectEvent(() => void session.refreshCollections(['notifications']));
+  const refreshNotifications = useEffectEvent(
+    () => void session.refreshCollections(['notifications']),
+  );
 
   const handleNewest = useEffectEvent((newest: Notification | undefined) => {
     const previousCreatedAt = newestCreatedAtRef.current;

@@ -17,7 +17,9 @@ function createReadWrite(notificationId: string): OwnerWrite {
 
 /** Notifications that were opened on this phone and that the server still holds as unread. */
 export function useQueuedReadIds(): string[] {
-  const items = useSyncItems().filter(({ entityKind, status }) => entityKind === 'notification' && status === 'waiting');
+  const items = useSyncItems().filter(
+    ({ entityKind, status }) => entityKind === 'notification' && status === 'waiting',
+  );
   return removeDuplicates(items.map((item) => item.entityId));
 }
 
@@ -33,7 +35,12 @@ export function useUnreadCount(): number {
 export function useMarkRead(): (notificationId: string, title: string) => void {
   const { enqueue } = useSyncActions();
   return (notificationId, title) =>
-    void enqueue({ entityKind: 'notification', entityId: notificationId, label: title, operation: { type: 'ownerWrite', write: createReadWrite(notificationId) } });
+    void enqueue({
+      entityKind: 'notification',
+      entityId: notificationId,
+      label: title,
+      operation: { type: 'ownerWrite', write: createReadWrite(notificationId) },
+    });
 }
 
 /** Needs the server, because it covers notifications that the phone has not loaded. */
@@ -46,7 +53,9 @@ export function useMarkAllRead(): { markAllRead: () => void; isPending: boolean 
   async function writeReadFlags(): Promise<void> {
     const query = buildUnreadNotificationsQuery(user.id);
     for await (const notifications of iteratePages(session.reader, query, PAGE_SIZE)) {
-      await Promise.all(notifications.map(({ id }) => database.applyOwnerWrite(createReadWrite(id))));
+      await Promise.all(
+        notifications.map(({ id }) => database.applyOwnerWrite(createReadWrite(id))),
+      );
     }
     await session.refreshCollections(['notifications']);
   }
@@ -54,7 +63,9 @@ export function useMarkAllRead(): { markAllRead: () => void; isPending: boolean 
   const { mutateAsync, isPending } = useMutation({ mutationFn: writeReadFlags });
 
   function markAllRead(): void {
-    mutateAsync().catch((error) => showError({ title: t('notifications.markAllReadError'), error, onRetry: markAllRead }));
+    mutateAsync().catch((error) =>
+      showError({ title: t('notifications.markAllReadError'), error, onRetry: markAllRead }),
+    );
   }
 
   return { markAllRead, isPending };

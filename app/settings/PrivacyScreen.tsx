@@ -21,7 +21,11 @@ export function PrivacyScreen(): ReactElement {
       <Text>{t('settings.privacy.introduction')}</Text>
       {SECTIONS.map(({ key, icon }) => (
         <Card key={key}>
-          <ListRow isFlush leading={<IconTile icon={icon} tone="figure" />} title={t(`settings.privacy.${key}.title`)} />
+          <ListRow
+            isFlush
+            leading={<IconTile icon={icon} tone="figure" />}
+            title={t(`settings.privacy.${key}.title`)}
+          />
           <Text color="textSecondary">{t(`settings.privacy.${key}.text`)}</Text>
         </Card>
       ))}

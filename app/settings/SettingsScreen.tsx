@@ -38,18 +38,40 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('settings.title')}>
       <RowGroup>
-        <ListRow leading={<IconTile icon="web" tone="figure" />} title={t('settings.language')} subtitle={languageName} onPress={chooseLanguage} />
-        <ListRow leading={<IconTile icon="theme-light-dark" tone="figure" />} title={t('settings.appearance')} subtitle={t(`settings.appearances.${appearance}`)} onPress={chooseAppearance} />
+        <ListRow
+          leading={<IconTile icon="web" tone="figure" />}
+          title={t('settings.language')}
+          subtitle={languageName}
+          onPress={chooseLanguage}
+        />
+        <ListRow
+          leading={<IconTile icon="theme-light-dark" tone="figure" />}
+          title={t('settings.appearance')}
+          subtitle={t(`settings.appearances.${appearance}`)}
+          onPress={chooseAppearance}
+        />
         {role === 'learner' && (
-          <SwitchRow leading={<IconTile icon="wifi" tone="figure" />} title={t('settings.wifiOnly')} subtitle={t('settings.wifiOnlyHint')} value={uploadsOnWifiOnly} onChange={(value) => updateUserPreferences({ uploadsOnWifiOnly: value })} />
+          <SwitchRow
+            leading={<IconTile icon="wifi" tone="figure" />}
+            title={t('settings.wifiOnly')}
+            subtitle={t('settings.wifiOnlyHint')}
+            value={uploadsOnWifiOnly}
+            onChange={(value) => updateUserPreferences({ uploadsOnWifiOnly: value })}
+          />
         )}
       </RowGroup>
       <NotificationPreferences />
       <SectionHeader title={t('settings.about')} />
       <RowGroup>
-        <ListRow leading={<IconTile icon="shield-account-outline" tone="figure" />} title={t('settings.privacy.title')} onPress={() => navigation.navigate('Privacy')} />
+        <ListRow
+          leading={<IconTile icon="shield-account-outline" tone="figure" />}
+          title={t('settings.privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
       </RowGroup>
-      <Text variant="caption" align="center">{t('common.appName')} {Constants.expoConfig?.version}</Text>
+      <Text variant="caption" align="center">
+        {t('common.appName')} {Constants.expoConfig?.version}
+      </Text>
     </Screen>
   );
 }

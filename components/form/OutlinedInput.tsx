@@ -19,7 +19,11 @@ export function OutlinedInput({ style, ...inputProps }: OutlinedInputProps): Rea
       activeOutlineColor={colors.figure}
       outlineStyle={styles.outline}
       contentStyle={inputProps.multiline && styles.multiline}
-      style={[{ backgroundColor: colors.surface }, !inputProps.multiline && styles.singleLine, style]}
+      style={[
+        { backgroundColor: colors.surface },
+        !inputProps.multiline && styles.singleLine,
+        style,
+      ]}
       {...inputProps}
     />
   );

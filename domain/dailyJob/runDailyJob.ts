@@ -4,7 +4,12 @@ import { sendDocumentAlerts } from './sendDocumentAlerts';
 import { sendAuditCheckpoints, sendSignOffDigests } from './sendStaffEmails';
 import type { DailyJobEnvironment } from './types';
 
-const DAILY_TASKS = [sendDocumentAlerts, sendClassReminders, sendSignOffDigests, sendAuditCheckpoints];
+const DAILY_TASKS = [
+  sendDocumentAlerts,
+  sendClassReminders,
+  sendSignOffDigests,
+  sendAuditCheckpoints,
+];
 
 /** Idempotent. Does all the work that it can, and then throws if any failed, so that it is retried. */
 export async function runDailyJob(environment: DailyJobEnvironment): Promise<void> {

@@ -11,10 +11,14 @@ const ALERT_LEAD_DAYS = 14;
 /** An expired document is still alerted for this long, in case no earlier run saw it. */
 const CATCH_UP_DAYS = 7;
 
-async function sendDocumentAlert(context: DailyTaskContext, document: LearnerDocument): Promise<void> {
+async function sendDocumentAlert(
+  context: DailyTaskContext,
+  document: LearnerDocument,
+): Promise<void> {
   const summary = await context.reader.getDocument('progressSummaries', document.enrolmentId);
   const verifiedCopy = summary?.documentsByTypeId[document.typeId]?.verifiedCopy;
-  const hasEnrolmentEnded = summary?.enrolmentStatus === 'completed' || summary?.enrolmentStatus === 'withdrawn';
+  const hasEnrolmentEnded =
+    summary?.enrolmentStatus === 'completed' || summary?.enrolmentStatus === 'withdrawn';
   if (hasEnrolmentEnded || verifiedCopy?.documentId !== document.id || !document.expiresOn) return;
 
   const hasExpired = document.expiresOn < getCalendarDate(context.now);
@@ -41,7 +45,10 @@ async function sendDocumentAlert(context: DailyTaskContext, document: LearnerDoc
 
 export async function sendDocumentAlerts(context: DailyTaskContext): Promise<void> {
   const today = getCalendarDate(context.now);
-  const query = buildExpiringDocumentsQuery(addCalendarDays(today, -CATCH_UP_DAYS), addCalendarDays(today, ALERT_LEAD_DAYS));
+  const query = buildExpiringDocumentsQuery(
+    addCalendarDays(today, -CATCH_UP_DAYS),
+    addCalendarDays(today, ALERT_LEAD_DAYS),
+  );
   for await (const documents of iteratePages(context.reader, query)) {
     for (const document of documents) {
       await sendDocumentAlert(context, document).catch(context.reportError);

@@ -15,7 +15,11 @@ interface Mailing {
   getContent: (recipient: User) => Promise<DailyEmailContent | null>;
 }
 
-async function sendEmailOnce({ database, provider, now, sendEmail }: DailyTaskContext, mailing: Mailing, recipient: User): Promise<void> {
+async function sendEmailOnce(
+  { database, provider, now, sendEmail }: DailyTaskContext,
+  mailing: Mailing,
+  recipient: User,
+): Promise<void> {
   const receiptId = `${mailing.id}_${recipient.id}`;
   if (await database.getDocument('commandReceipts', receiptId)) return;
   const content = await mailing.getContent(recipient);
@@ -33,7 +37,13 @@ async function sendEmailOnce({ database, provider, now, sendEmail }: DailyTaskCo
 }
 
 async function sendMailing(context: DailyTaskContext, mailing: Mailing): Promise<void> {
-  const pages = iteratePages(context.reader, { collection: 'users', filters: [['role', '==', mailing.role], ['active', '==', true]] });
+  const pages = iteratePages(context.reader, {
+    collection: 'users',
+    filters: [
+      ['role', '==', mailing.role],
+      ['active', '==', true],
+    ],
+  });
   for await (const recipients of pages) {
     for (const recipient of recipients) {
       await sendEmailOnce(context, mailing, recipient).catch(context.reportError);
@@ -41,11 +51,25 @@ async function sendMailing(context: DailyTaskContext, mailing: Mailing): Promise
   }
 }
 
-async function getSignOffDigest(reader: DocumentReader, mentorId: string): Promise<DailyEmailContent | null> {
+async function getSignOffDigest(
+  reader: DocumentReader,
+  mentorId: string,
+): Promise<DailyEmailContent | null> {
   const entries: LogEntry[] = [];
-  const pages = iteratePages(reader, { collection: 'logEntries', filters: [['mentorId', '==', mentorId], ['status', '==', 'pending']] });
+  const pages = iteratePages(reader, {
+    collection: 'logEntries',
+    filters: [
+      ['mentorId', '==', mentorId],
+      ['status', '==', 'pending'],
+    ],
+  });
   for await (const page of pages) entries.push(...page);
-  const pendingSignOffs = [...groupBy(entries, (entry) => entry.learnerId).values()].map((learnerEntries) => ({ learnerName: learnerEntries[0].learnerName, entryCount: learnerEntries.length }));
+  const pendingSignOffs = [...groupBy(entries, (entry) => entry.learnerId).values()].map(
+    (learnerEntries) => ({
+      learnerName: learnerEntries[0].learnerName,
+      entryCount: learnerEntries.length,
+    }),
+  );
   return entries.length > 0 ? { type: 'signOffDigest', pendingSignOffs } : null;
 }
 
@@ -65,6 +89,10 @@ export async function sendAuditCheckpoints(context: DailyTaskContext): Promise<v
   await sendMailing(context, {
     id: `auditCheckpoint_${getCalendarDate(context.now)}`,
     role: 'admin',
-    getContent: async () => ({ type: 'auditCheckpoint', sequenceNumber: head.sequenceNumber, hash: head.hash }),
+    getContent: async () => ({
+      type: 'auditCheckpoint',
+      sequenceNumber: head.sequenceNumber,
+      hash: head.hash,
+    }),
   });
 }

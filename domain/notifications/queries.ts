@@ -6,26 +6,57 @@ const MAX_NEW_NOTIFICATION_COUNT = 10;
 const MAX_REMINDER_COUNT = 30;
 
 export function buildNotificationsQuery(userId: string): Query<'notifications'> {
-  return { collection: 'notifications', filters: [['userId', '==', userId]], orderBy: [['createdAt', 'desc']] };
+  return {
+    collection: 'notifications',
+    filters: [['userId', '==', userId]],
+    orderBy: [['createdAt', 'desc']],
+  };
 }
 
-export function buildNewNotificationsQuery(userId: string, createdAfter: Timestamp): Query<'notifications'> {
+export function buildNewNotificationsQuery(
+  userId: string,
+  createdAfter: Timestamp,
+): Query<'notifications'> {
   const query = buildNotificationsQuery(userId);
-  return { ...query, filters: [...query.filters, ['createdAt', '>', createdAfter]], limit: MAX_NEW_NOTIFICATION_COUNT };
+  return {
+    ...query,
+    filters: [...query.filters, ['createdAt', '>', createdAfter]],
+    limit: MAX_NEW_NOTIFICATION_COUNT,
+  };
 }
 
 export function buildUnreadNotificationsQuery(userId: string): Query<'notifications'> {
-  return { collection: 'notifications', filters: [['userId', '==', userId], ['read', '==', false]] };
+  return {
+    collection: 'notifications',
+    filters: [
+      ['userId', '==', userId],
+      ['read', '==', false],
+    ],
+  };
 }
 
-function buildReminderSessionsQuery(ownerFilter: Filter<'sessions'>, today: CalendarDate): Query<'sessions'> {
-  return { collection: 'sessions', filters: [ownerFilter, ['start', '>=', createTimestamp(today)]], orderBy: [['start', 'asc']], limit: MAX_REMINDER_COUNT };
+function buildReminderSessionsQuery(
+  ownerFilter: Filter<'sessions'>,
+  today: CalendarDate,
+): Query<'sessions'> {
+  return {
+    collection: 'sessions',
+    filters: [ownerFilter, ['start', '>=', createTimestamp(today)]],
+    orderBy: [['start', 'asc']],
+    limit: MAX_REMINDER_COUNT,
+  };
 }
 
-export function buildLearnerReminderSessionsQuery(cohortIds: string[], today: CalendarDate): Query<'sessions'> {
+export function buildLearnerReminderSessionsQuery(
+  cohortIds: string[],
+  today: CalendarDate,
+): Query<'sessions'> {
   return buildReminderSessionsQuery(['cohortId', 'in', cohortIds], today);
 }
 
-export function buildFacilitatorReminderSessionsQuery(facilitatorId: string, today: CalendarDate): Query<'sessions'> {
+export function buildFacilitatorReminderSessionsQuery(
+  facilitatorId: string,
+  today: CalendarDate,
+): Query<'sessions'> {
   return buildReminderSessionsQuery(['facilitatorId', '==', facilitatorId], today);
 }

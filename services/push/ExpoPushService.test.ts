@@ -12,7 +12,8 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: async () => mockDevice.permission,
   requestPermissionsAsync: jest.fn(async () => mockDevice.permission),
   getDevicePushTokenAsync: jest.fn(async () => ({ type: 'android', data: 'device-token' })),
-  scheduleNotificationAsync: async (request) => mockDevice.scheduledRequests.set(request.identifier, request),
+  scheduleNotificationAsync: async (request) =>
+    mockDevice.scheduledRequests.set(request.identifier, request),
   cancelAllScheduledNotificationsAsync: async () => mockDevice.scheduledRequests.clear(),
   dismissAllNotificationsAsync: jest.fn(),
   addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
@@ -26,7 +27,14 @@ jest.mock('expo-notifications', () => ({
 function buildReminder(id) {
   return {
     deliverAt: '2027-01-11T05:00:00.000Z',
-    message: { id, userId: 'thandi', title: 'Brake systems', body: 'Starts at 08:00', target: { refCollection: 'sessions', refId: id, enrolmentId: null }, notificationId: null },
+    message: {
+      id,
+      userId: 'thandi',
+      title: 'Brake systems',
+      body: 'Starts at 08:00',
+      target: { refCollection: 'sessions', refId: id, enrolmentId: null },
+      notificationId: null,
+    },
   };
 }
 
@@ -62,18 +70,26 @@ describe('register', () => {
 
   it('creates the Android channel before it requests permission', async () => {
     await service.register();
-    expect(Notifications.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(Notifications.requestPermissionsAsync.mock.invocationCallOrder[0]);
+    expect(Notifications.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(
+      Notifications.requestPermissionsAsync.mock.invocationCallOrder[0],
+    );
   });
 });
 
 describe('reminders', () => {
   it('schedules a reminder for deliverAt', async () => {
     await service.replaceReminders([buildReminder('first')]);
-    expect(mockDevice.scheduledRequests.get('first').trigger).toMatchObject({ type: 'date', date: new Date('2027-01-11T05:00:00.000Z') });
+    expect(mockDevice.scheduledRequests.get('first').trigger).toMatchObject({
+      type: 'date',
+      date: new Date('2027-01-11T05:00:00.000Z'),
+    });
   });
 
   it('keeps only the reminders of the last of two overlapping replacements', async () => {
-    await Promise.all([service.replaceReminders([buildReminder('first')]), service.replaceReminders([buildReminder('second')])]);
+    await Promise.all([
+      service.replaceReminders([buildReminder('first')]),
+      service.replaceReminders([buildReminder('second')]),
+    ]);
     expect([...mockDevice.scheduledRequests.keys()]).toEqual(['second']);
   });
 

@@ -13,7 +13,9 @@ function composeContent(email: DailyEmail): { subject: string; paragraphs: strin
       subject: `Khono: ${formatEntryCount(totalEntryCount)} waiting for your sign-off`,
       paragraphs: [
         'These apprentices are waiting for you to sign off their workplace hours:',
-        email.pendingSignOffs.map(({ learnerName, entryCount }) => `${learnerName}: ${formatEntryCount(entryCount)}`).join('\n'),
+        email.pendingSignOffs
+          .map(({ learnerName, entryCount }) => `${learnerName}: ${formatEntryCount(entryCount)}`)
+          .join('\n'),
         'Their hours count only once you approve them. Open the Sign-off tab in Khono.',
       ],
     };
@@ -30,6 +32,8 @@ function composeContent(email: DailyEmail): { subject: string; paragraphs: strin
 
 export function composeDailyEmail(email: DailyEmail): Email {
   const { subject, paragraphs } = composeContent(email);
-  const text = [`Hello ${email.recipient.fullName},`, ...paragraphs, email.providerName].join('\n\n');
+  const text = [`Hello ${email.recipient.fullName},`, ...paragraphs, email.providerName].join(
+    '\n\n',
+  );
   return { to: email.recipient, subject, text };
 }

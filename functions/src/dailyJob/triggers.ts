@@ -13,7 +13,12 @@ const SCHEDULER_REGION = 'europe-west1';
 
 /** Runs outside South Africa, so it reads no data and only creates the day's job document. */
 export const scheduleDailyJob = onSchedule(
-  { schedule: 'every day 07:00', timeZone: 'Africa/Johannesburg', region: SCHEDULER_REGION, retryCount: 3 },
+  {
+    schedule: 'every day 07:00',
+    timeZone: 'Africa/Johannesburg',
+    region: SCHEDULER_REGION,
+    retryCount: 3,
+  },
   async () => {
     const date = getCalendarDate(new Date());
     await firestore.collection('dailyJobs').doc(date).set({ date }, { merge: true });
@@ -21,9 +26,20 @@ export const scheduleDailyJob = onSchedule(
 );
 
 export const handleDailyJob = onDocumentCreated(
-  { document: 'dailyJobs/{date}', retry: true, secrets: [SMTP_URL], timeoutSeconds: 540, maxInstances: 1, concurrency: 1 },
+  {
+    document: 'dailyJobs/{date}',
+    retry: true,
+    secrets: [SMTP_URL],
+    timeoutSeconds: 540,
+    maxInstances: 1,
+    concurrency: 1,
+  },
   async ({ document }) => {
-    await runDailyJob({ database, now: new Date(), sendEmail: (email) => sendEmail(composeDailyEmail(email)) });
+    await runDailyJob({
+      database,
+      now: new Date(),
+      sendEmail: (email) => sendEmail(composeDailyEmail(email)),
+    });
     await firestore.doc(document).update({ completedAt: new Date().toISOString() });
   },
 );
