@@ -53,6 +53,10 @@ service cloud.firestore {
       return hasRole(['mentor']) && isUser(resource.data.mentorId);
     }
 
+    function isRecordOfOwnCohort(role) {
+      return hasRole([role]) && resource.data.cohortId in getUser().cohortIds;
+    }
+
     function canReadAllContent() {
       return hasRole(['facilitator', 'assessor', 'admin']);
     }
@@ -158,7 +162,7 @@ service cloud.firestore {
     match /progressSummaries/{enrolmentId} {
       allow read: if isOwnLearnerRecord()
         || hasRole(['assessor', 'admin'])
-        || (hasRole(['facilitator']) && resource.data.cohortId in getUser().cohortIds);
+        || isRecordOfOwnCohort('facilitator');
     }
 
     match /lessonProgress/{progressId} {
@@ -197,12 +201,16 @@ service cloud.firestore {
 
     match /sessions/{sessionId} {
       allow read: if isOwnFacilitatorRecord()
-        || hasRole(['admin'])
-        || (hasRole(['learner']) && resource.data.cohortId in getUser().cohortIds);
+        || isRecordOfOwnCohort('learner')
+        || hasRole(['admin']);
     }
 
     match /attendanceRecords/{recordId} {
       allow read: if isOwnLearnerRecord() || isOwnFacilitatorRecord() || hasRole(['admin']);
+    }
+
+    match /attendanceWeeks/{weekId} {
+      allow read: if isRecordOfOwnCohort('facilitator') || hasRole(['admin']);
     }
 
     // Logbook

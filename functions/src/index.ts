@@ -4,6 +4,7 @@ import './common/globalOptions';
 export { appendPendingAuditEvents } from './audit/appendPendingAuditEvents';
 export { verifyAuditChain } from './audit/verifyAuditChain';
 export { executeCommand } from './commands/executeCommand';
+export { handleDailyJob, scheduleDailyJob } from './dailyJob/triggers';
 export {
   handleLessonProgressWrite,
   handleNotificationUpdate,
@@ -11,3 +12,5 @@ export {
 } from './ownerWrites/triggers';
 export { requestSignInCode } from './signIn/requestSignInCode';
 export { verifySignInCode } from './signIn/verifySignInCode';
+export { getVerification } from './verification/getVerification';
+export { verifyStatement } from './verification/verifyStatement';

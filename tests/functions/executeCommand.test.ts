@@ -125,6 +125,16 @@ describe('concurrent commands', () => {
     expect(await provider.listDocuments('logEntries')).toHaveLength(1);
   });
 
+  it('accepts exactly one of two overlapping entries for different enrolments', async () => {
+    const { enrolment: secondEnrolment } = await provider.enrolLearner([mentor], learner);
+    const { date } = buildEnrolmentLogEntry(enrolment);
+    await Promise.all([
+      submitEntry({ date }),
+      submitEntry({ date, enrolmentId: secondEnrolment.id }),
+    ]);
+    expect(await provider.listDocuments('logEntries')).toHaveLength(1);
+  });
+
   it('applies two requests with one commandId once and confirms both', async () => {
     const entry = buildEnrolmentLogEntry(enrolment);
     const sendRequest = () => sendCommand(learnerToken, 'submitLogEntry', entry, 'repeated');

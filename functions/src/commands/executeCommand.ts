@@ -1,4 +1,6 @@
 import { runCommand } from '@/domain/commands/runCommand';
+import { runAccountEffects } from '@/domain/people/accountEffects';
+import { accountGateway } from '../accounts/accountGateway';
 import { authenticateToken } from '../common/authentication';
 import { database } from '../common/database';
 import { defineCallable } from '../common/defineCallable';
@@ -7,11 +9,12 @@ import { SMTP_URL } from '../common/settings';
 
 export const executeCommand = defineCallable({ secrets: [SMTP_URL] }, async (request) => {
   const actor = await authenticateToken(request.auth?.token);
+  const now = new Date();
   return runCommand(request.data, {
     database,
     actor,
-    now: new Date(),
+    now,
     random,
-    runEffects: (effects) => Promise.reject(new Error(`${effects.length} effects have no handler`)),
+    runEffects: (effects) => runAccountEffects(effects, { database, gateway: accountGateway, now }),
   });
 });

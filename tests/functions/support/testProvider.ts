@@ -33,10 +33,10 @@ export async function createTestProvider() {
     return user;
   }
 
-  /** Stores a new learner with an active enrolment in the cohort. */
-  async function enrolLearner(mentors = []) {
+  /** Stores an active enrolment in the cohort, for a new learner by default. */
+  async function enrolLearner(mentors = [], existingLearner = undefined) {
     const grants = { programmeIds: [programme.id], cohortIds: [cohort.id] };
-    const learner = await addUser('learner', grants);
+    const learner = existingLearner ?? (await addUser('learner', grants));
     const enrolment = createEnrolment({
       id: randomUUID(),
       learner,

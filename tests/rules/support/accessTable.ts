@@ -10,6 +10,7 @@ const CLOSED = { any: [], own: [] };
  */
 export const READERS_BY_COLLECTION = {
   attendanceRecords: { any: ['admin'], own: ['learner', 'facilitator'] },
+  attendanceWeeks: { any: ['admin'], own: ['facilitator'] },
   auditEvents: { any: ['admin'], own: [] },
   auditHeads: { any: ['admin'], own: [] },
   cohorts: { any: CONTENT_READERS, own: [] },
