@@ -4,10 +4,11 @@ import { removeDuplicates } from '@/domain/common/arrays';
 import { parseInput } from '@/domain/common/parseInput';
 import type { RandomSource } from '@/domain/common/random';
 import { idSchema } from '@/domain/common/schemas';
-import { restrictReaderToProvider } from '@/domain/database/reader';
+import { hasDocuments, restrictReaderToProvider } from '@/domain/database/reader';
 import type { ServerDatabase } from '@/domain/database/ServerDatabase';
 import { setDocument, updateDocument, type Write } from '@/domain/database/writes';
 import type { AccountEffect } from '@/domain/people/accountEffects';
+import { buildUserByEmailQuery } from '@/domain/people/queries';
 import type { User } from '@/domain/people/types';
 import { assertRole } from './authorization';
 import { commands, type CommandName } from './registry';
@@ -61,7 +62,13 @@ export async function runCommand(
     if (existingReceipt) {
       return { writes: [], result: existingReceipt };
     }
-    const outcome = await command.execute(parsedInput, { actor, now, random, reader });
+    const outcome = await command.execute(parsedInput, {
+      actor,
+      now,
+      random,
+      reader,
+      isEmailInUse: (email) => hasDocuments(transactionReader, buildUserByEmailQuery(email)),
+    });
     const writes = [...outcome.writes, ...createAuditWrites(receiptId, outcome, environment)];
     const newReceipt: CommandReceipt = {
       id: receiptId,

@@ -16,6 +16,8 @@ export interface CommandContext {
   random: RandomSource;
   /** Reads the actor's provider inside the command's transaction. */
   reader: DocumentReader;
+  /** Covers every provider, because Firebase Auth allows one account per email address. */
+  isEmailInUse(email: string): Promise<boolean>;
 }
 
 export interface CommandOutcome<Result = null> {

@@ -1,4 +1,4 @@
-import type { AttendanceRecord } from '@/domain/attendance/types';
+import type { AttendanceRecord, AttendanceWeek } from '@/domain/attendance/types';
 import type { AuditEvent, AuditHead, PendingAuditEvent } from '@/domain/audit/types';
 import type { CommandReceipt } from '@/domain/commands/types';
 import type { Statement } from '@/domain/credentials/types';
@@ -18,6 +18,7 @@ import type { UserSettings } from '@/domain/settings/types';
 
 interface DocumentByCollection {
   attendanceRecords: AttendanceRecord;
+  attendanceWeeks: AttendanceWeek;
   auditEvents: AuditEvent;
   auditHeads: AuditHead;
   cohorts: Cohort;

@@ -1,8 +1,8 @@
 import { createDemoPersistentServices } from '@/demo/createDemoServices';
+import { FakeNetwork } from '@/dev/fakes/FakeNetwork';
 import { systemClock } from '@/services/device/Clock';
 import { DEFAULT_USER_PREFERENCES } from '@/services/storage/preferences';
 import { PreferenceStore } from '@/services/storage/PreferenceStore';
-import { FakeNetwork } from './FakeNetwork';
 import { FakeSharingService } from './FakeSharingService';
 import { testRandom } from './testServer';
 

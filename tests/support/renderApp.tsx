@@ -2,9 +2,9 @@ import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { AppRoot } from '@/app/AppRoot';
 import { createDemoBackendServices } from '@/demo/createDemoServices';
+import { FakeAuthService } from '@/dev/fakes/FakeAuthService';
 import type { AppServices } from '@/services/Services';
 import { createTestDevice, skipOnboarding } from './createTestDevice';
-import { FakeAuthService } from './FakeAuthService';
 import { TestDateTimePicker } from './TestDateTimePicker';
 import { createTestServer, type TestServer } from './testServer';
 
