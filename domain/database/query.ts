@@ -22,6 +22,11 @@ interface QueryDefinition<Collection, Field> {
   orderBy?: Ordering<Field>[];
   limit?: number;
   startAfter?: Cursor;
+  /**
+   * Runs a command's query outside its transaction, so that it blocks no other command. Safe only
+   * after the command has read a document that every competing command writes.
+   */
+  isUnlocked?: boolean;
 }
 
 /**

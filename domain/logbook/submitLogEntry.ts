@@ -4,6 +4,7 @@ import { AppError } from '@/domain/common/errors';
 import { requireDocument, type DocumentReader } from '@/domain/database/reader';
 import { setDocument, updateDocument } from '@/domain/database/writes';
 import type { Enrolment } from '@/domain/enrolments/types';
+import { buildLearnerEnrolmentsQuery } from '@/domain/home/queries';
 import type { User } from '@/domain/people/types';
 import { getTrainingRecordFields } from '@/domain/progress/summaries';
 import { assertEntryEditable } from './assertEntryEditable';
@@ -47,6 +48,17 @@ async function requireWorkplaceModuleTitle(
   return getModuleLabel(module);
 }
 
+/** Every new entry writes one of its learner's summaries, so reading them all serializes entries. */
+async function listEntriesOnDate(
+  reader: DocumentReader,
+  learnerId: string,
+  date: LogEntry['date'],
+): Promise<LogEntry[]> {
+  const enrolments = await reader.listDocuments(buildLearnerEnrolmentsQuery(learnerId));
+  await Promise.all(enrolments.map(({ id }) => reader.getDocument('progressSummaries', id)));
+  return reader.listDocuments({ ...buildLogEntriesOnDateQuery(learnerId, date), isUnlocked: true });
+}
+
 /** Sends a new entry, or a corrected rejected one, to its mentor. */
 export const submitLogEntry = defineCommand({
   roles: ['learner'],
@@ -57,7 +69,7 @@ export const submitLogEntry = defineCommand({
     const [summary, storedEntry, entriesOnDate, mentor, moduleTitle] = await Promise.all([
       requireDocument(reader, 'progressSummaries', enrolment.id),
       reader.getDocument('logEntries', input.id),
-      reader.listDocuments(buildLogEntriesOnDateQuery(actor.id, input.date)),
+      listEntriesOnDate(reader, actor.id, input.date),
       requireAssignedMentor(reader, enrolment, input.mentorId),
       input.moduleId && requireWorkplaceModuleTitle(reader, enrolment, input.moduleId),
     ]);

@@ -41,7 +41,9 @@ export function createReader(transaction?: Transaction): DocumentReader {
     },
     async listDocuments<Collection extends CollectionName>(query: Query<Collection>) {
       const rowsQuery = createFirestoreQuery(query);
-      const snapshot = await (transaction ? transaction.get(rowsQuery) : rowsQuery.get());
+      const snapshot = await (transaction && !query.isUnlocked
+        ? transaction.get(rowsQuery)
+        : rowsQuery.get());
       return snapshot.docs.map((document) => document.data() as DocumentOf<Collection>);
     },
     async countDocuments(query) {
