@@ -2,6 +2,7 @@ import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { SessionContext, type SessionContextValue } from '@/contexts/SessionContext';
+import { OnboardingGate } from './account/OnboardingGate';
 import { FeedbackProviders } from './FeedbackProviders';
 import { RoleNavigator } from './navigation/RoleNavigator';
 
@@ -23,7 +24,9 @@ export function SignedInApp(props: SessionContextValue): ReactElement {
     <SessionContext value={props}>
       <QueryClientProvider client={session.queryClient}>
         <FeedbackProviders>
-          <RoleNavigator />
+          <OnboardingGate>
+            <RoleNavigator />
+          </OnboardingGate>
         </FeedbackProviders>
       </QueryClientProvider>
     </SessionContext>

@@ -1,3 +1,6 @@
+import { verifyChainSegment } from '@/domain/audit/verifyChainSegment';
+import { requireDocument } from '@/domain/database/reader';
+import type { User } from '@/domain/people/types';
 import type { Clock } from '@/services/device/Clock';
 import type { BackendServices, PersistentServices } from '@/services/Services';
 import { createDemoDatabase } from './backend/createDemoDatabase';
@@ -12,7 +15,12 @@ export function createDemoBackendServices(
   clock: Clock,
   getActorId: () => string,
 ): BackendServices {
+  const getActor = (): Promise<User> => requireDocument(server.database, 'users', getActorId());
   return {
+    audit: {
+      verifyChainSegment: async (request) =>
+        verifyChainSegment(server.database, await getActor(), request),
+    },
     commands: {
       execute: (request) => server.executeCommand(getActorId(), request, clock.getNow()),
     },

@@ -1,4 +1,5 @@
 import type { RandomSource } from '@/domain/common/random';
+import type { AuditService } from './audit/AuditService';
 import type { AuthService } from './auth/AuthService';
 import type { CommandClient } from './commands/CommandClient';
 import type { Database } from './database/Database';
@@ -13,6 +14,7 @@ import type { VerificationService } from './verification/VerificationService';
 
 /** The services that reach the server. Demo mode replaces every one of them. */
 export interface BackendServices {
+  audit: AuditService;
   commands: CommandClient;
   database: Database;
   verification: VerificationService;

@@ -5,6 +5,6 @@ export type HomeParamList = {
   Home: undefined;
 };
 
-export const homeRoutes: Partial<RouteTable<HomeParamList>> = {
+export const homeRoutes: RouteTable<HomeParamList> = {
   Home: { component: HomeScreen, roles: ['learner'] },
 };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LogbookExportButton } from '@/app/exports/LogbookExportButton';
 import { EnrolmentGate } from '@/app/home/EnrolmentGate';
 import { useAppNavigation } from '@/app/navigation/useAppNavigation';
 import { Card } from '@/components/Card';
@@ -25,6 +26,7 @@ function Logbook({ enrolment }: { enrolment: Enrolment }): ReactElement {
   return (
     <ListScreen
       title={t('logbook.title')}
+      actions={<LogbookExportButton enrolment={enrolment} />}
       floatingButton={
         <FloatingButton
           label={t('logbook.logHours')}

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NotificationManager } from '@/app/notifications/NotificationManager';
 import { Icon } from '@/components/Icon';
 import { TabBar } from '@/components/TabBar';
 import { useSession } from '@/contexts/SessionContext';
@@ -22,18 +23,24 @@ export function RoleTabs(): ReactElement {
   const { t } = useTranslation();
   const { user } = useSession();
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {listTabRoutes(user.role).map(({ name, component }) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={component}
-          options={{
-            title: t(`common.tabs.${TABS[name].labelKey}`),
-            tabBarIcon: ({ focused }) => renderTabIcon(name, focused),
-          }}
-        />
-      ))}
-    </Tab.Navigator>
+    <>
+      <NotificationManager />
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        {listTabRoutes(user.role).map(({ name, component }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{
+              title: t(`common.tabs.${TABS[name].labelKey}`),
+              tabBarIcon: ({ focused }) => renderTabIcon(name, focused),
+            }}
+          />
+        ))}
+      </Tab.Navigator>
+    </>
   );
 }

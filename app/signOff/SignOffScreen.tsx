@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NotificationBell } from '@/app/notifications/NotificationBell';
 import { ListScreen } from '@/components/ListScreen';
 import { mapLoadable } from '@/contexts/data/loadables';
 import { usePagedDocuments } from '@/contexts/data/usePagedDocuments';
@@ -18,6 +19,7 @@ export function SignOffScreen(): ReactElement {
   return (
     <ListScreen
       title={t('signOff.title')}
+      actions={<NotificationBell />}
       query={groupsQuery}
       errorTitle={t('signOff.loadError')}
       empty={{

@@ -17,8 +17,8 @@ export function SyncQueueScreen(): ReactElement {
   const waitingItems = items.filter((item) => item.status === 'waiting');
 
   async function sendWaitingItems(): Promise<void> {
-    session.synchronize();
     showMessage(t('sync.sending'));
+    await session.synchronize();
   }
 
   return (

@@ -4,11 +4,11 @@ import { useAppNavigation } from '@/app/navigation/useAppNavigation';
 import { Banner } from '@/components/Banner';
 import { useSyncItems } from '@/contexts/data/useSyncQueue';
 
-/** Renders nothing while the queue is empty. */
+/** Renders nothing without unsent work. A notification's read flag is not work. */
 export function SyncStatusBanner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const items = useSyncItems();
+  const items = useSyncItems().filter((item) => item.entityKind !== 'notification');
   const failedCount = items.filter((item) => item.status === 'failed').length;
   const action = { label: t('sync.view'), onPress: () => navigation.navigate('SyncQueue') };
   if (failedCount > 0) {

@@ -49,7 +49,7 @@ export function useCommand<Name extends CommandName>(
     } else if (!isSessionError(commandError)) {
       showError({ title: errorTitle, error: commandError });
       // A refusal usually means that the screen showed a record which has since changed.
-      session.synchronize();
+      void session.synchronize();
     }
   }
 

@@ -5,10 +5,16 @@ import { createFirebaseVerificationService } from '@/services/verification/creat
 import { callFunction } from './callFunction';
 import type { FirebaseConnection } from './connectFirebase';
 
+const AUDIT_SEGMENT_TIMEOUT_MS = 60_000;
+
 export function createFirebaseServices(
   connection: FirebaseConnection,
 ): BackendServices & Pick<AppServices, 'auth'> {
   return {
+    audit: {
+      verifyChainSegment: (request) =>
+        callFunction(connection, 'verifyAuditChain', request, AUDIT_SEGMENT_TIMEOUT_MS),
+    },
     auth: createFirebaseAuthService(connection),
     commands: { execute: (request) => callFunction(connection, 'executeCommand', request) },
     database: new FirestoreDatabase(connection),

@@ -56,15 +56,15 @@ export class UserSession {
     await session.syncQueue.start();
     session.subscriptions = [
       persistQueries(session.queryClient, session.cache),
-      services.connectivity.onChange(() => session.synchronize()),
+      services.connectivity.onChange(() => void session.synchronize()),
     ];
     return session;
   }
 
   /** Sends what is waiting and reloads what is on screen. The outcome shows whether the phone is offline. */
-  synchronize(): void {
+  synchronize(): Promise<void> {
     this.syncQueue.sendWaitingItems();
-    void this.queryClient.invalidateQueries();
+    return this.queryClient.invalidateQueries();
   }
 
   /** Resolves once the visible queries on collections have reloaded or failed. */

@@ -19,3 +19,10 @@ export function buildLogEntry(overrides = {}) {
     ...overrides,
   };
 }
+
+/** Puts a pending entry on the server and returns its input. */
+export async function submitTestEntry(server, overrides = {}, learner = sampleUserByRole.learner) {
+  const entry = buildLogEntry({ enrolmentId: getSampleEnrolmentId(learner), ...overrides });
+  await server.runCommand(learner, 'submitLogEntry', entry);
+  return entry;
+}
