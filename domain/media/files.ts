@@ -1,12 +1,26 @@
 import { sumBy } from '@/domain/common/arrays';
-import type { AnyFile, LocalFile } from './types';
+import { getFileKind } from './fileTypes';
+import type { AnyFile, FileLocation, LocalFile } from './types';
+
+export const THUMBNAIL_NAME = 'thumbnail.jpg';
 
 export function isLocalFile(file: AnyFile): file is LocalFile {
   return 'path' in file;
 }
 
-export function getFileId(file: AnyFile): string {
-  return isLocalFile(file) ? file.path : file.key;
+export function getFileId(file: FileLocation): string {
+  return 'path' in file ? file.path : file.key;
+}
+
+/** A photo without a thumbnail stands for itself. Returns null when file has no picture. */
+export function getThumbnailLocation(file: AnyFile): FileLocation | null {
+  if (isLocalFile(file) && file.thumbnailPath) {
+    return { path: file.thumbnailPath };
+  }
+  if (!isLocalFile(file) && file.thumbnailKey) {
+    return { key: file.thumbnailKey, name: THUMBNAIL_NAME };
+  }
+  return getFileKind(file) === 'photo' ? file : null;
 }
 
 /** Includes the paths of thumbnails. */

@@ -25,6 +25,11 @@ export interface LocalFile extends FileDescription {
 
 export type AnyFile = LocalFile | MediaFile;
 
+export type RemoteFile = Pick<MediaFile, 'key' | 'name'>;
+
+/** Identifies the bytes of a file or of its thumbnail. */
+export type FileLocation = Pick<LocalFile, 'path'> | RemoteFile;
+
 export type UploadContent = Pick<MediaFile, 'contentType' | 'sha256'>;
 
 /** The document id is the media key. Closed to clients. */

@@ -1,36 +1,48 @@
+import type { CommandRequest } from '@/domain/commands/registry';
 import type { CollectionName } from '@/domain/database/collections';
+import { waitForLessonInSummary } from '@/services/learning/waitForLessonInSummary';
+import type { MediaSession } from '@/services/media/MediaSession';
 import type { Services } from '@/services/Services';
-import type { SyncItem, SyncTransport } from './types';
-
-/** Resolves to the collections that the operation changed. */
-async function sendOperation(
-  { commands, database }: Services,
-  { id, operation }: SyncItem,
-): Promise<CollectionName[]> {
-  switch (operation.type) {
-    case 'command': {
-      const response = await commands.execute({
-        commandId: id,
-        name: operation.name,
-        input: operation.input,
-      });
-      return response.changedCollections;
-    }
-    case 'ownerWrite':
-      await database.applyOwnerWrite(operation.write);
-      return [operation.write.collection];
-  }
-}
+import type { SendContext, SyncItem, SyncTransport } from './types';
 
 export function createSyncTransport(
-  services: Services,
+  { commands, database }: Pick<Services, 'commands' | 'database'>,
   refreshCollections: (collections: CollectionName[]) => Promise<void>,
+  mediaSession?: MediaSession,
 ): SyncTransport {
+  /** Resolves to the collections that the operation changed. */
+  async function sendOperation(
+    { id: commandId, operation }: SyncItem,
+    context: SendContext,
+  ): Promise<CollectionName[]> {
+    switch (operation.type) {
+      case 'command': {
+        const { name, input } = operation;
+        const response = await commands.execute({ commandId, name, input });
+        return response.changedCollections;
+      }
+      case 'upload': {
+        const { name, input } = operation;
+        const response = await mediaSession!.sendUpload(operation, context, (media) =>
+          commands.execute({ commandId, name, input: { ...input, media } } as CommandRequest),
+        );
+        return response.changedCollections;
+      }
+      case 'ownerWrite':
+        await database.applyOwnerWrite(operation.write);
+        if (operation.write.collection === 'lessonProgress') {
+          await waitForLessonInSummary(database, operation.write.data);
+          return ['progressSummaries'];
+        }
+        return [operation.write.collection];
+    }
+  }
+
   return {
     getChannel: (item) => item.operation.type,
-    async sendItem(item) {
+    async sendItem(item, context) {
       // The item stays queued until the lists hold the server's copy, so its row never disappears.
-      await refreshCollections(await sendOperation(services, item));
+      await refreshCollections(await sendOperation(item, context));
     },
   };
 }

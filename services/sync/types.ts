@@ -2,6 +2,8 @@ import type { CommandInput, CommandName } from '@/domain/commands/registry';
 import type { ErrorDetails } from '@/domain/common/errors';
 import type { Timestamp } from '@/domain/common/time';
 import type { OwnerWrite } from '@/domain/database/ownerWrites';
+import type { MediaReference } from '@/domain/media/schemas';
+import type { AnyFile } from '@/domain/media/types';
 
 export type CommandOperation<Name extends CommandName = CommandName> = {
   [EachName in Name]: { type: 'command'; name: EachName; input: CommandInput<EachName> };
@@ -12,7 +14,27 @@ export interface OwnerWriteOperation {
   write: OwnerWrite;
 }
 
-export type SyncOperation = CommandOperation | OwnerWriteOperation;
+/** The commands whose input has a `media` field. */
+export type UploadCommandName = {
+  [Name in CommandName]: CommandInput<Name> extends { media: MediaReference[] } ? Name : never;
+}[CommandName];
+
+export interface UploadState {
+  uploadId: string;
+  confirmedOffset: number;
+  isComplete: boolean;
+}
+
+/** Uploads the local ones among files, then runs a command with all of files as its `media`. */
+export interface UploadOperation<Name extends CommandName = CommandName> {
+  type: 'upload';
+  name: Name;
+  input: Omit<CommandInput<Name>, 'media'>;
+  files: AnyFile[];
+  uploadsByPath: Record<string, UploadState>;
+}
+
+export type SyncOperation = CommandOperation | OwnerWriteOperation | UploadOperation;
 
 export type SyncEntityKind =
   | 'logEntry'

@@ -1,0 +1,66 @@
+import { Camera } from 'expo-camera';
+import { getDocumentAsync } from 'expo-document-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
+  type ImagePickerResult,
+} from 'expo-image-picker';
+import { findFileTypeByName, JPEG_CONTENT_TYPE } from '@/domain/media/fileTypes';
+import type { FilePicker, MediaPermission, PickedFile } from './FileServices';
+
+const PERMISSION_REQUESTS: Record<MediaPermission, () => Promise<{ granted: boolean }>> = {
+  camera: () => requestCameraPermissionsAsync(),
+  library: () => requestMediaLibraryPermissionsAsync(),
+  microphone: () => Camera.requestMicrophonePermissionsAsync(),
+};
+
+function listPickedFiles({ assets }: ImagePickerResult): PickedFile[] {
+  return (assets ?? []).map(({ uri, type, fileName, mimeType, fileSize, duration }) => ({
+    uri,
+    name: fileName ?? uri.slice(uri.lastIndexOf('/') + 1),
+    contentType: mimeType ?? (type === 'video' ? 'video/mp4' : JPEG_CONTENT_TYPE),
+    sizeBytes: fileSize ?? null,
+    durationMs: duration ?? null,
+  }));
+}
+
+export const expoFilePicker: FilePicker = {
+  async requestPermission(permission) {
+    const { granted } = await PERMISSION_REQUESTS[permission]();
+    return granted;
+  },
+
+  async takePhoto() {
+    return listPickedFiles(await launchCameraAsync({ mediaTypes: ['images'] }));
+  },
+
+  async pickFromLibrary({ allowsVideo, maxCount }) {
+    const result = await launchImageLibraryAsync({
+      mediaTypes: allowsVideo ? ['images', 'videos'] : ['images'],
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+      orderedSelection: true,
+      shouldDownloadFromNetwork: true,
+    });
+    return listPickedFiles(result);
+  },
+
+  async pickDocuments({ contentTypes, maxCount }) {
+    const { assets } = await getDocumentAsync({ type: contentTypes, multiple: maxCount > 1 });
+    return (assets ?? []).map(({ uri, name, mimeType, size }) => ({
+      uri,
+      name,
+      contentType: findFileTypeByName(name)?.contentType ?? mimeType ?? 'application/octet-stream',
+      sizeBytes: size ?? null,
+      durationMs: null,
+    }));
+  },
+
+  async recoverPendingFiles() {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? listPickedFiles(result) : [];
+  },
+};
