@@ -1,5 +1,61 @@
-import type { SampleStep } from './steps';
+import type { AttendanceStatus } from '@/domain/attendance/types';
+import { createTimestamp } from '@/domain/common/time';
+import { getSeriesSessionId } from '@/domain/schedule/createSessions';
+import { getSampleEnrolmentId } from './enrolments';
+import { addWeeks, getSampleSeries, PAST_WEEK_COUNT, type SampleSeries } from './schedule';
+import { createCommandStep, getTimestampBefore, type SampleStep } from './steps';
+import { sampleLearners, sampleUserByRole } from './users';
 
-export function createAttendanceSteps(_now: Date): SampleStep[] {
-  return [];
+const { facilitator } = sampleUserByRole;
+
+/** The learners of one register who were not present, by user id. */
+type Exceptions = Record<string, AttendanceStatus>;
+
+const ENGINES_REGISTERS: Exceptions[] = [
+  {},
+  { sipho: 'absent', kagiso: 'late' },
+  { sipho: 'absent', kagiso: 'absent', riaan: 'absent' },
+  { thandi: 'excused' },
+  { thandi: 'late', priya: 'absent' },
+];
+const BRAKES_REGISTERS: Exceptions[] = [
+  { lerato: 'late' },
+  {},
+  { sipho: 'absent', kagiso: 'absent', thandi: 'absent' },
+  { renee: 'absent', thandi: 'excused' },
+  { sipho: 'absent' },
+];
+// The most recent cooling session has no register, so that Today and Overview show one as due.
+const COOLING_REGISTERS: Exceptions[] = [
+  { ayanda: 'absent' },
+  { riaan: 'late', lerato: 'absent' },
+  { lerato: 'absent' },
+  { sipho: 'absent' },
+  { sipho: 'late' },
+];
+
+function createRegisterSteps({ id, details }: SampleSeries, registers: Exceptions[]): SampleStep[] {
+  return registers.map((exceptions, weekIndex) =>
+    createCommandStep(createTimestamp(addWeeks(details.date, weekIndex), details.endTime), facilitator, 'submitRegister', {
+      sessionId: getSeriesSessionId(id, weekIndex),
+      marks: Object.values(sampleLearners).map((learner) => ({
+        enrolmentId: getSampleEnrolmentId(learner),
+        status: exceptions[learner.id] ?? 'present',
+      })),
+    }),
+  );
+}
+
+export function createAttendanceSteps(now: Date): SampleStep[] {
+  const { engines, brakes, cooling } = getSampleSeries(now);
+  return [
+    ...createRegisterSteps(engines, ENGINES_REGISTERS),
+    ...createRegisterSteps(brakes, BRAKES_REGISTERS),
+    ...createRegisterSteps(cooling, COOLING_REGISTERS),
+    createCommandStep(getTimestampBefore(now, 4, '08:15'), facilitator, 'editRegister', {
+      sessionId: getSeriesSessionId(engines.id, PAST_WEEK_COUNT - 1),
+      marks: [{ enrolmentId: getSampleEnrolmentId(sampleLearners.priya), previousStatus: 'absent', status: 'excused' }],
+      reason: 'Brought a clinic note',
+    }),
+  ];
 }

@@ -1,1 +1,4 @@
-export const attendanceCommands = {};
+import { editRegister } from './editRegister';
+import { submitRegister } from './submitRegister';
+
+export const attendanceCommands = { editRegister, submitRegister };
