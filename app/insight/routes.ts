@@ -1,7 +1,14 @@
 import type { RouteTable } from '@/app/navigation/RouteTable';
+import { CohortInsightScreen } from './CohortInsightScreen';
 
 export type InsightParamList = {
   CohortInsight: { cohortId: string };
 };
 
-export const insightRoutes: Partial<RouteTable<InsightParamList>> = {};
+export const insightRoutes: RouteTable<InsightParamList> = {
+  CohortInsight: {
+    component: CohortInsightScreen,
+    roles: ['facilitator', 'admin'],
+    path: 'cohorts/:cohortId/insight',
+  },
+};

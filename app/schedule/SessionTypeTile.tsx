@@ -4,7 +4,7 @@ import { IconTile } from '@/components/IconTile';
 import type { Tone } from '@/config/theme';
 import type { Session, SessionType } from '@/domain/schedule/types';
 
-export const SESSION_TYPE_STYLES: Record<SessionType, { icon: IconName; tone: Tone }> = {
+const SESSION_TYPE_STYLES: Record<SessionType, { icon: IconName; tone: Tone }> = {
   class: { icon: 'book-open-outline', tone: 'figure' },
   practical: { icon: 'hammer-wrench', tone: 'primary' },
   assessment: { icon: 'clipboard-text-outline', tone: 'info' },

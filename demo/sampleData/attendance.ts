@@ -36,13 +36,18 @@ const COOLING_REGISTERS: Exceptions[] = [
 
 function createRegisterSteps({ id, details }: SampleSeries, registers: Exceptions[]): SampleStep[] {
   return registers.map((exceptions, weekIndex) =>
-    createCommandStep(createTimestamp(addWeeks(details.date, weekIndex), details.endTime), facilitator, 'submitRegister', {
-      sessionId: getSeriesSessionId(id, weekIndex),
-      marks: Object.values(sampleLearners).map((learner) => ({
-        enrolmentId: getSampleEnrolmentId(learner),
-        status: exceptions[learner.id] ?? 'present',
-      })),
-    }),
+    createCommandStep(
+      createTimestamp(addWeeks(details.date, weekIndex), details.endTime),
+      facilitator,
+      'submitRegister',
+      {
+        sessionId: getSeriesSessionId(id, weekIndex),
+        marks: Object.values(sampleLearners).map((learner) => ({
+          enrolmentId: getSampleEnrolmentId(learner),
+          status: exceptions[learner.id] ?? 'present',
+        })),
+      },
+    ),
   );
 }
 
@@ -54,7 +59,13 @@ export function createAttendanceSteps(now: Date): SampleStep[] {
     ...createRegisterSteps(cooling, COOLING_REGISTERS),
     createCommandStep(getTimestampBefore(now, 4, '08:15'), facilitator, 'editRegister', {
       sessionId: getSeriesSessionId(engines.id, PAST_WEEK_COUNT - 1),
-      marks: [{ enrolmentId: getSampleEnrolmentId(sampleLearners.priya), previousStatus: 'absent', status: 'excused' }],
+      marks: [
+        {
+          enrolmentId: getSampleEnrolmentId(sampleLearners.priya),
+          previousStatus: 'absent',
+          status: 'excused',
+        },
+      ],
       reason: 'Brought a clinic note',
     }),
   ];

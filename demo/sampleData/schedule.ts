@@ -1,4 +1,10 @@
-import { addCalendarDays, DAYS_PER_WEEK, getCalendarDate, getWeekdayIndex, type CalendarDate } from '@/domain/common/time';
+import {
+  addCalendarDays,
+  DAYS_PER_WEEK,
+  getCalendarDate,
+  getWeekdayIndex,
+  type CalendarDate,
+} from '@/domain/common/time';
 import { getSeriesSessionId } from '@/domain/schedule/createSessions';
 import type { SessionDetails } from '@/domain/schedule/schemas';
 import { sampleModules } from './modules';
@@ -36,15 +42,42 @@ export function getSampleSeries(now: Date): Record<'engines' | 'brakes' | 'cooli
   return {
     engines: {
       id: 'session-engines',
-      details: { type: 'class', title: 'Engine systems', moduleId: engineSystems.id, date: firstDate, startTime: '14:00', endTime: '16:00', venue: 'Classroom B', facilitatorId },
+      details: {
+        type: 'class',
+        title: 'Engine systems',
+        moduleId: engineSystems.id,
+        date: firstDate,
+        startTime: '14:00',
+        endTime: '16:00',
+        venue: 'Classroom B',
+        facilitatorId,
+      },
     },
     brakes: {
       id: 'session-brakes',
-      details: { type: 'practical', title: 'Brake systems', moduleId: brakeSystems.id, date: firstDate, startTime: '10:30', endTime: '13:00', venue: 'Workshop 2', facilitatorId },
+      details: {
+        type: 'practical',
+        title: 'Brake systems',
+        moduleId: brakeSystems.id,
+        date: firstDate,
+        startTime: '10:30',
+        endTime: '13:00',
+        venue: 'Workshop 2',
+        facilitatorId,
+      },
     },
     cooling: {
       id: 'session-cooling',
-      details: { type: 'practical', title: 'Cooling systems', moduleId: coolingSystems.id, date: addWeeks(getWorkingDate(now, -2), -PAST_WEEK_COUNT), startTime: '08:00', endTime: '12:00', venue: 'Workshop 1', facilitatorId },
+      details: {
+        type: 'practical',
+        title: 'Cooling systems',
+        moduleId: coolingSystems.id,
+        date: addWeeks(getWorkingDate(now, -2), -PAST_WEEK_COUNT),
+        startTime: '08:00',
+        endTime: '12:00',
+        venue: 'Workshop 1',
+        facilitatorId,
+      },
     },
   };
 }
@@ -65,7 +98,16 @@ export function createScheduleSteps(now: Date): SampleStep[] {
       sessionId: 'session-tools',
       cohortId,
       plan: {
-        details: { type: 'assessment', title: 'Measuring tools', moduleId: tools.id, date: getWorkingDate(now, 3), startTime: '13:00', endTime: '15:30', venue: 'Assessment centre', facilitatorId: facilitator.id },
+        details: {
+          type: 'assessment',
+          title: 'Measuring tools',
+          moduleId: tools.id,
+          date: getWorkingDate(now, 3),
+          startTime: '13:00',
+          endTime: '15:30',
+          venue: 'Assessment centre',
+          facilitatorId: facilitator.id,
+        },
         repeatUntil: null,
       },
     }),

@@ -9,14 +9,21 @@ interface EnrolmentStatusChange extends StatusChange {
   enrolmentId: string;
 }
 
-async function createSummaryWrite(reader: DocumentReader, change: EnrolmentStatusChange): Promise<Write> {
+async function createSummaryWrite(
+  reader: DocumentReader,
+  change: EnrolmentStatusChange,
+): Promise<Write> {
   const summary = await requireDocument(reader, 'progressSummaries', change.enrolmentId);
   const attendance = applyStatusChanges(summary.attendance, [change]);
   const { isAtRisk } = calculateAttendance(attendance);
   return updateDocument('progressSummaries', summary.id, { attendance, isAtRisk });
 }
 
-async function createWeekWrite(reader: DocumentReader, { providerId, cohortId, start }: Session, changes: StatusChange[]): Promise<Write> {
+async function createWeekWrite(
+  reader: DocumentReader,
+  { providerId, cohortId, start }: Session,
+  changes: StatusChange[],
+): Promise<Write> {
   const weekStartDate = getWeekStartDate(getCalendarDate(start));
   const id = `${cohortId}_${weekStartDate}`;
   const week = await reader.getDocument('attendanceWeeks', id);
@@ -25,7 +32,11 @@ async function createWeekWrite(reader: DocumentReader, { providerId, cohortId, s
 }
 
 /** Updates each learner's summary and the cohort's week. changes holds each enrolmentId once. */
-export function createTotalsWrites(reader: DocumentReader, session: Session, changes: EnrolmentStatusChange[]): Promise<Write[]> {
+export function createTotalsWrites(
+  reader: DocumentReader,
+  session: Session,
+  changes: EnrolmentStatusChange[],
+): Promise<Write[]> {
   return Promise.all([
     createWeekWrite(reader, session, changes),
     ...changes.map((change) => createSummaryWrite(reader, change)),

@@ -11,7 +11,10 @@ export const editRegister = defineCommand({
   async execute({ sessionId, marks, reason }, context) {
     const register = await loadRegister(sessionId, context);
     if (!isRegisterTaken(register.session)) {
-      throw new AppError('attendance.not_submitted', `sessionId ${sessionId} has registerStatus not_taken`);
+      throw new AppError(
+        'attendance.not_submitted',
+        `sessionId ${sessionId} has registerStatus not_taken`,
+      );
     }
     return saveMarks(register, marks, reason, context);
   },

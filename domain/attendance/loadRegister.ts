@@ -14,14 +14,23 @@ export interface Register {
 }
 
 /** Returns the server's copy of a register. Throws unless the actor may mark it now. */
-export async function loadRegister(sessionId: string, { actor, now, reader }: CommandContext): Promise<Register> {
+export async function loadRegister(
+  sessionId: string,
+  { actor, now, reader }: CommandContext,
+): Promise<Register> {
   const session = await requireDocument(reader, 'sessions', sessionId);
   if (session.facilitatorId !== actor.id) {
-    throw new AppError('attendance.not_facilitator', `actorId ${actor.id} does not facilitate sessionId ${sessionId}`);
+    throw new AppError(
+      'attendance.not_facilitator',
+      `actorId ${actor.id} does not facilitate sessionId ${sessionId}`,
+    );
   }
   assertNotCancelled(session);
   if (!isRegisterOpen(session, getCalendarDate(now))) {
-    throw new AppError('attendance.session_in_future', `sessionId ${sessionId} has start ${session.start}, on a later date than now ${now.toISOString()}`);
+    throw new AppError(
+      'attendance.session_in_future',
+      `sessionId ${sessionId} has start ${session.start}, on a later date than now ${now.toISOString()}`,
+    );
   }
   const [enrolments, records] = await Promise.all([
     reader.listDocuments(buildRosterQuery(session.cohortId)),

@@ -22,12 +22,24 @@ interface RecordInput {
 }
 
 /** Replacing the entry's record appends to its edits. */
-export function createRecord({ session, entry, status, reason }: RecordInput, { actor, now }: CommandContext): AttendanceRecord {
+export function createRecord(
+  { session, entry, status, reason }: RecordInput,
+  { actor, now }: CommandContext,
+): AttendanceRecord {
   const { record: previousRecord, ...learnerFields } = entry;
   const markedAt = now.toISOString();
   const edits =
     previousRecord && reason
-      ? [...previousRecord.edits, { previousStatus: previousRecord.status, status, reason, editedByName: actor.fullName, editedAt: markedAt }]
+      ? [
+          ...previousRecord.edits,
+          {
+            previousStatus: previousRecord.status,
+            status,
+            reason,
+            editedByName: actor.fullName,
+            editedAt: markedAt,
+          },
+        ]
       : [];
   return {
     ...learnerFields,

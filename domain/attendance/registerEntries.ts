@@ -16,7 +16,11 @@ function compareLearnerNames(left: RegisterEntry, right: RegisterEntry): number 
 }
 
 /** Returns the roster by name. A marked learner stays on it after a backdated enrolment change. */
-export function listRegisterEntries(session: Session, enrolments: Enrolment[], records: AttendanceRecord[]): RegisterEntry[] {
+export function listRegisterEntries(
+  session: Session,
+  enrolments: Enrolment[],
+  records: AttendanceRecord[],
+): RegisterEntry[] {
   const markedEntries = records.map((record) => {
     const { providerId, enrolmentId, learnerId, learnerName } = record;
     return { providerId, enrolmentId, learnerId, learnerName, record };

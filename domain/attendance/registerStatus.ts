@@ -17,3 +17,7 @@ export function isRegisterTaken(session: Session): boolean {
 export function isRegisterOpen(session: Session, today: CalendarDate): boolean {
   return !session.cancelled && getCalendarDate(session.start) <= today;
 }
+
+export function isRegisterDue(session: Session): boolean {
+  return !session.cancelled && session.registerStatus !== 'submitted';
+}

@@ -33,15 +33,33 @@ function isConflicting(mark: EntryMark): boolean {
   return record !== null && isChanged(mark) && record.status !== mark.previousStatus;
 }
 
-function createRegisterAuditEntry(action: AuditEntry['action'], { session, marks, reason }: Submission): AuditEntry {
-  const auditedMarks = marks.map(({ entry, ...mark }) => ({ learnerName: entry.learnerName, ...mark }));
-  return { ...createSessionAuditEntry(action, session, { marks: auditedMarks }), reason: reason ?? undefined };
+function createRegisterAuditEntry(
+  action: AuditEntry['action'],
+  { session, marks, reason }: Submission,
+): AuditEntry {
+  const auditedMarks = marks.map(({ entry, ...mark }) => ({
+    learnerName: entry.learnerName,
+    ...mark,
+  }));
+  return {
+    ...createSessionAuditEntry(action, session, { marks: auditedMarks }),
+    reason: reason ?? undefined,
+  };
 }
 
-function createFacilitatorNotificationWrite(name: 'register_conflict' | 'register_incomplete', session: Session, now: Date): Write {
+function createFacilitatorNotificationWrite(
+  name: 'register_conflict' | 'register_incomplete',
+  session: Session,
+  now: Date,
+): Write {
   return createSessionNotificationWrite(
     session,
-    { id: `${name}_${session.id}`, userId: session.facilitatorId, enrolmentId: null, messageKey: `attendance.${name}` },
+    {
+      id: `${name}_${session.id}`,
+      userId: session.facilitatorId,
+      enrolmentId: null,
+      messageKey: `attendance.${name}`,
+    },
     now,
   );
 }
@@ -57,9 +75,14 @@ function createConflictOutcome(submission: Submission, now: Date): CommandOutcom
   };
 }
 
-async function createAcceptedOutcome(submission: Submission, context: CommandContext): Promise<CommandOutcome> {
+async function createAcceptedOutcome(
+  submission: Submission,
+  context: CommandContext,
+): Promise<CommandOutcome> {
   const { session, entries, marks, reason } = submission;
-  const changes = marks.filter(isChanged).map((mark) => ({ ...mark, previousStatus: mark.entry.record?.status ?? null }));
+  const changes = marks
+    .filter(isChanged)
+    .map((mark) => ({ ...mark, previousStatus: mark.entry.record?.status ?? null }));
   const markedEntries = new Set(marks.map((mark) => mark.entry));
   const isComplete = entries.every((entry) => entry.record || markedEntries.has(entry));
   const registerStatus = isComplete ? 'submitted' : 'incomplete';
@@ -83,22 +106,35 @@ async function createAcceptedOutcome(submission: Submission, context: CommandCon
     writes.push(createFacilitatorNotificationWrite('register_incomplete', session, context.now));
   }
   const action = reason ? 'attendance.register_edited' : 'attendance.register_submitted';
-  return { writes, auditEntries: [createRegisterAuditEntry(action, { ...submission, marks: changes })] };
+  return {
+    writes,
+    auditEntries: [createRegisterAuditEntry(action, { ...submission, marks: changes })],
+  };
 }
 
 /**
  * Applies all of deviceMarks or, when one conflicts with the server's copy, none of them. The mark
  * of a learner who has left the roster since the phone cached it is dropped.
  */
-export async function saveMarks(register: Register, deviceMarks: MarkChange[], reason: string | null, context: CommandContext): Promise<CommandOutcome> {
+export async function saveMarks(
+  register: Register,
+  deviceMarks: MarkChange[],
+  reason: string | null,
+  context: CommandContext,
+): Promise<CommandOutcome> {
   const markByEnrolmentId = new Map(deviceMarks.map((mark) => [mark.enrolmentId, mark]));
   const marks = register.entries.flatMap((entry) => {
     const mark = markByEnrolmentId.get(entry.enrolmentId);
     return mark ? [{ ...mark, entry }] : [];
   });
   if (marks.length === 0 && !isRegisterTaken(register.session)) {
-    throw new AppError('attendance.not_on_roster', `none of ${deviceMarks.length} marks is on the roster of sessionId ${register.session.id}`);
+    throw new AppError(
+      'attendance.not_on_roster',
+      `none of ${deviceMarks.length} marks is on the roster of sessionId ${register.session.id}`,
+    );
   }
   const submission = { ...register, marks, reason };
-  return marks.some(isConflicting) ? createConflictOutcome(submission, context.now) : createAcceptedOutcome(submission, context);
+  return marks.some(isConflicting)
+    ? createConflictOutcome(submission, context.now)
+    : createAcceptedOutcome(submission, context);
 }

@@ -18,7 +18,9 @@ function hasUniqueEnrolmentIds(marks: Mark[]): boolean {
 
 export const submitRegisterSchema = z.object({
   sessionId: idSchema,
-  marks: z.array(markSchema).check(z.maxLength(MAX_REGISTER_MARK_COUNT), z.refine(hasUniqueEnrolmentIds)),
+  marks: z
+    .array(markSchema)
+    .check(z.maxLength(MAX_REGISTER_MARK_COUNT), z.refine(hasUniqueEnrolmentIds)),
 });
 
 export const editRegisterSchema = z.object({

@@ -9,7 +9,11 @@ const SIGN_OFF_GRACE_DAYS = 14;
  * today. Returns 0 for a learner who has the hours that were due SIGN_OFF_GRACE_DAYS ago.
  */
 export function calculateMinutesBehind(
-  { startDate, endDate, approvedMinutes }: Pick<ProgressSummary, 'startDate' | 'endDate' | 'approvedMinutes'>,
+  {
+    startDate,
+    endDate,
+    approvedMinutes,
+  }: Pick<ProgressSummary, 'startDate' | 'endDate' | 'approvedMinutes'>,
   requiredHours: number,
   today: CalendarDate,
 ): number {
@@ -17,7 +21,9 @@ export function calculateMinutesBehind(
   const elapsedDays = countDaysBetween(startDate, today);
 
   function getExpectedMinutes(dayCount: number): number {
-    return Math.floor((requiredHours * MINUTES_PER_HOUR * Math.min(dayCount, totalDays)) / totalDays);
+    return Math.floor(
+      (requiredHours * MINUTES_PER_HOUR * Math.min(dayCount, totalDays)) / totalDays,
+    );
   }
 
   const isBehind = approvedMinutes < getExpectedMinutes(elapsedDays - SIGN_OFF_GRACE_DAYS);

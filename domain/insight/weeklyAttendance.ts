@@ -1,7 +1,12 @@
 import { calculateAttendance, type Attendance } from '@/domain/attendance/calculateAttendance';
 import { EMPTY_COUNTS } from '@/domain/attendance/counts';
 import type { AttendanceWeek } from '@/domain/attendance/types';
-import { addCalendarDays, DAYS_PER_WEEK, getWeekStartDate, type CalendarDate } from '@/domain/common/time';
+import {
+  addCalendarDays,
+  DAYS_PER_WEEK,
+  getWeekStartDate,
+  type CalendarDate,
+} from '@/domain/common/time';
 
 const CHART_WEEK_COUNT = 6;
 

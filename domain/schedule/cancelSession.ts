@@ -14,10 +14,16 @@ import { loadSessionsInScope } from './series';
 const AUDIT_ACTION = 'schedule.session_cancelled';
 
 /** A cancelled session counts for nobody, so its marks leave the totals and go to the audit log. */
-async function createCancellationOutcome({ previous, updated }: SessionChange, { actor, reader }: CommandContext): Promise<CommandOutcome> {
+async function createCancellationOutcome(
+  { previous, updated }: SessionChange,
+  { actor, reader }: CommandContext,
+): Promise<CommandOutcome> {
   const sessionWrite = setDocument('sessions', updated);
   if (!isRegisterTaken(previous)) {
-    return { writes: [sessionWrite], auditEntries: [createSessionAuditEntry(AUDIT_ACTION, updated)] };
+    return {
+      writes: [sessionWrite],
+      auditEntries: [createSessionAuditEntry(AUDIT_ACTION, updated)],
+    };
   }
   const records = await reader.listDocuments(buildRegisterQuery(previous.id, actor));
   const marks = records.map(({ learnerName, enrolmentId, status }) => ({
@@ -43,15 +49,24 @@ export const cancelSession = defineCommand({
     const sessions = await loadSessionsInScope(context.reader, sessionId, scope);
     const changes = sessions.map((previous) => ({
       previous,
-      updated: { ...previous, ...EMPTY_REGISTER_FIELDS, cancelled: true, cancellationReason: reason },
+      updated: {
+        ...previous,
+        ...EMPTY_REGISTER_FIELDS,
+        cancelled: true,
+        cancellationReason: reason,
+      },
     }));
-    const outcomes = await Promise.all(changes.map((change) => createCancellationOutcome(change, context)));
+    const outcomes = await Promise.all(
+      changes.map((change) => createCancellationOutcome(change, context)),
+    );
     return {
       writes: [
         ...outcomes.flatMap(({ writes }) => writes),
         ...(await createChangeNotificationWrites('cancelled', changes, context)),
       ],
-      auditEntries: outcomes.flatMap(({ auditEntries }) => auditEntries).map((entry) => ({ ...entry, reason })),
+      auditEntries: outcomes
+        .flatMap(({ auditEntries }) => auditEntries)
+        .map((entry) => ({ ...entry, reason })),
       result: { sessionCount: sessions.length },
     };
   },

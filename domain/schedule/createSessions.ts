@@ -34,7 +34,10 @@ export const createSessions = defineCommand({
     const sessions = Array.from({ length: sessionCount }, (_, weekIndex): Session => ({
       ...EMPTY_REGISTER_FIELDS,
       ...moduleFields,
-      ...createTimeFields({ ...details, date: addCalendarDays(details.date, weekIndex * DAYS_PER_WEEK) }),
+      ...createTimeFields({
+        ...details,
+        date: addCalendarDays(details.date, weekIndex * DAYS_PER_WEEK),
+      }),
       id: getSeriesSessionId(sessionId, weekIndex),
       seriesId: sessionCount > 1 ? sessionId : null,
       providerId: cohort.providerId,
@@ -55,7 +58,9 @@ export const createSessions = defineCommand({
         ...sessions.map((session) => setDocument('sessions', session)),
         ...createCohortGrantWrites(facilitator, cohortId),
       ],
-      auditEntries: sessions.map((session) => createSessionAuditEntry('schedule.session_created', session)),
+      auditEntries: sessions.map((session) =>
+        createSessionAuditEntry('schedule.session_created', session),
+      ),
       result: { sessionCount },
     };
   },

@@ -6,10 +6,16 @@ import type { User } from '@/domain/people/types';
 import { buildFacilitatorCohortSessionsQuery } from './queries';
 import type { Session } from './types';
 
-export async function requireActiveFacilitator(reader: DocumentReader, facilitatorId: string): Promise<User> {
+export async function requireActiveFacilitator(
+  reader: DocumentReader,
+  facilitatorId: string,
+): Promise<User> {
   const user = await reader.getDocument('users', facilitatorId);
   if (user?.role !== 'facilitator' || !user.active) {
-    throw new AppError('schedule.facilitator_unavailable', `facilitatorId ${facilitatorId} is not an active user with role facilitator`);
+    throw new AppError(
+      'schedule.facilitator_unavailable',
+      `facilitatorId ${facilitatorId} is not an active user with role facilitator`,
+    );
   }
   return user;
 }
@@ -18,7 +24,11 @@ export async function requireActiveFacilitator(reader: DocumentReader, facilitat
 export function createCohortGrantWrites(facilitator: User, cohortId: string): Write[] {
   return facilitator.cohortIds.includes(cohortId)
     ? []
-    : [updateDocument('users', facilitator.id, { cohortIds: [...facilitator.cohortIds, cohortId] })];
+    : [
+        updateDocument('users', facilitator.id, {
+          cohortIds: [...facilitator.cohortIds, cohortId],
+        }),
+      ];
 }
 
 async function createCohortRevocationWrites(
@@ -39,7 +49,9 @@ async function createCohortRevocationWrites(
   if (hasOtherSession || user.role === 'learner') {
     return [];
   }
-  return [updateDocument('users', userId, { cohortIds: user.cohortIds.filter((id) => id !== cohortId) })];
+  return [
+    updateDocument('users', userId, { cohortIds: user.cohortIds.filter((id) => id !== cohortId) }),
+  ];
 }
 
 /** Grants the cohort to facilitator, and revokes it from those who lose their last session in it. */

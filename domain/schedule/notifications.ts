@@ -68,7 +68,11 @@ export async function createChangeNotificationWrites(
   return recipients.map((recipient) =>
     createSessionNotificationWrite(
       session,
-      { ...recipient, id: `${subject}_${session.id}_${recipient.userId}`, messageKey: `schedule.${subject}_${changeKind}` },
+      {
+        ...recipient,
+        id: `${subject}_${session.id}_${recipient.userId}`,
+        messageKey: `schedule.${subject}_${changeKind}`,
+      },
       now,
     ),
   );

@@ -38,13 +38,13 @@ export function buildFacilitatorWeekQuery(
 }
 
 /** Latest first. */
-export function buildPastSessionsQuery(cohortId: string, today: CalendarDate): Query<'sessions'> {
+export function buildPastSessionsQuery(
+  owner: SessionOwner,
+  today: CalendarDate,
+): Query<'sessions'> {
   return {
     collection: 'sessions',
-    filters: [
-      ['cohortId', '==', cohortId],
-      ['start', '<', createTimestamp(today)],
-    ],
+    filters: [createOwnerFilter(owner), ['start', '<', createTimestamp(today)]],
     orderBy: [['start', 'desc']],
   };
 }
@@ -86,16 +86,5 @@ export function buildFacilitatorCohortSessionsQuery(
       ['facilitatorId', '==', facilitatorId],
       ['cohortId', '==', cohortId],
     ],
-  };
-}
-
-export function buildActiveFacilitatorsQuery(): Query<'users'> {
-  return {
-    collection: 'users',
-    filters: [
-      ['role', '==', 'facilitator'],
-      ['active', '==', true],
-    ],
-    orderBy: [['fullName', 'asc']],
   };
 }

@@ -31,11 +31,15 @@ export const sessionPlanSchema = z
       error: 'schedule.repeat_before_start',
       path: ['repeatUntil'],
     }),
-    z.refine(({ details, repeatUntil }) => countWeeklySessions(details.date, repeatUntil) <= MAX_SERIES_SESSION_COUNT, {
-      error: 'schedule.too_many_sessions',
-      path: ['repeatUntil'],
-      params: { maximum: MAX_SERIES_SESSION_COUNT },
-    }),
+    z.refine(
+      ({ details, repeatUntil }) =>
+        countWeeklySessions(details.date, repeatUntil) <= MAX_SERIES_SESSION_COUNT,
+      {
+        error: 'schedule.too_many_sessions',
+        path: ['repeatUntil'],
+        params: { maximum: MAX_SERIES_SESSION_COUNT },
+      },
+    ),
   );
 
 export type SessionDetails = z.infer<typeof sessionDetailsSchema>;

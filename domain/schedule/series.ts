@@ -11,7 +11,10 @@ export const SERIES_SCOPES = ['single', 'following'] as const;
 export type SeriesScope = (typeof SERIES_SCOPES)[number];
 
 /** Counts a session on repeatUntil itself. Less than 1 when repeatUntil precedes firstDate. */
-export function countWeeklySessions(firstDate: CalendarDate, repeatUntil: CalendarDate | null): number {
+export function countWeeklySessions(
+  firstDate: CalendarDate,
+  repeatUntil: CalendarDate | null,
+): number {
   return repeatUntil ? Math.floor(countDaysBetween(firstDate, repeatUntil) / DAYS_PER_WEEK) + 1 : 1;
 }
 
@@ -19,12 +22,18 @@ export function countWeeklySessions(firstDate: CalendarDate, repeatUntil: Calend
  * Returns the session and, for scope `following`, the later sessions of its series that are neither
  * cancelled nor marked.
  */
-export async function loadSessionsInScope(reader: DocumentReader, sessionId: string, scope: SeriesScope): Promise<NonEmptyArray<Session>> {
+export async function loadSessionsInScope(
+  reader: DocumentReader,
+  sessionId: string,
+  scope: SeriesScope,
+): Promise<NonEmptyArray<Session>> {
   const session = await requireDocument(reader, 'sessions', sessionId);
   assertNotCancelled(session);
   if (scope === 'single' || !session.seriesId) {
     return [session];
   }
-  const laterSessions = await reader.listDocuments(buildLaterSeriesSessionsQuery(session.seriesId, session.start));
+  const laterSessions = await reader.listDocuments(
+    buildLaterSeriesSessionsQuery(session.seriesId, session.start),
+  );
   return [session, ...laterSessions.filter((later) => !later.cancelled && !isRegisterTaken(later))];
 }

@@ -7,7 +7,11 @@ import type { Session } from './types';
 type SessionTimes = Pick<SessionDetails, 'date' | 'startTime' | 'endTime'>;
 
 export function getSessionTimes({ start, end }: Session): SessionTimes {
-  return { date: getCalendarDate(start), startTime: getClockTime(start), endTime: getClockTime(end) };
+  return {
+    date: getCalendarDate(start),
+    startTime: getClockTime(start),
+    endTime: getClockTime(end),
+  };
 }
 
 export function getSessionDetails(session: Session): SessionDetails {
@@ -15,7 +19,11 @@ export function getSessionDetails(session: Session): SessionDetails {
   return { type, title, moduleId, venue, facilitatorId, ...getSessionTimes(session) };
 }
 
-export function createTimeFields({ date, startTime, endTime }: SessionTimes): Pick<Session, 'start' | 'end'> {
+export function createTimeFields({
+  date,
+  startTime,
+  endTime,
+}: SessionTimes): Pick<Session, 'start' | 'end'> {
   return { start: createTimestamp(date, startTime), end: createTimestamp(date, endTime) };
 }
 
@@ -29,7 +37,10 @@ export async function loadModuleFields(
   }
   const module = await reader.getDocument('modules', moduleId);
   if (module?.programmeId !== programmeId) {
-    throw new AppError('schedule.module_unavailable', `moduleId ${moduleId} is not in programmeId ${programmeId}`);
+    throw new AppError(
+      'schedule.module_unavailable',
+      `moduleId ${moduleId} is not in programmeId ${programmeId}`,
+    );
   }
   return { moduleId, moduleTitle: `${module.moduleCode} ${module.title}` };
 }

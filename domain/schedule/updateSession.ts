@@ -20,21 +20,33 @@ import type { Session } from './types';
 /** The roster depends on the date, so a taken register would not fit another one. */
 function assertDateChangeAllowed(session: Session, { date }: SessionDetails): void {
   if (isRegisterTaken(session) && date !== getCalendarDate(session.start)) {
-    throw new AppError('schedule.date_locked', `sessionId ${session.id} has a register and cannot move to date ${date}`);
+    throw new AppError(
+      'schedule.date_locked',
+      `sessionId ${session.id} has a register and cannot move to date ${date}`,
+    );
   }
 }
 
-async function loadEditedFields(reader: DocumentReader, edited: Session, { type, title, venue, moduleId }: SessionDetails): Promise<Partial<Session>> {
+async function loadEditedFields(
+  reader: DocumentReader,
+  edited: Session,
+  { type, title, venue, moduleId }: SessionDetails,
+): Promise<Partial<Session>> {
   return {
     ...(type !== edited.type && { type }),
     ...(title !== edited.title && { title }),
     ...(venue !== edited.venue && { venue }),
-    ...(moduleId !== edited.moduleId && (await loadModuleFields(reader, moduleId, edited.programmeId))),
+    ...(moduleId !== edited.moduleId &&
+      (await loadModuleFields(reader, moduleId, edited.programmeId))),
   };
 }
 
 /** Moves session by as many days as the edited session moves, and to its new times if it has any. */
-function getMovedTimeFields(session: Session, edited: Session, details: SessionDetails): Pick<Session, 'start' | 'end'> {
+function getMovedTimeFields(
+  session: Session,
+  edited: Session,
+  details: SessionDetails,
+): Pick<Session, 'start' | 'end'> {
   const { date, startTime, endTime } = getSessionTimes(edited);
   const hasNewTimes = details.startTime !== startTime || details.endTime !== endTime;
   return createTimeFields({
@@ -44,18 +56,31 @@ function getMovedTimeFields(session: Session, edited: Session, details: SessionD
 }
 
 function isMoved({ previous, updated }: SessionChange): boolean {
-  return previous.start !== updated.start || previous.end !== updated.end || previous.venue !== updated.venue;
+  return (
+    previous.start !== updated.start ||
+    previous.end !== updated.end ||
+    previous.venue !== updated.venue
+  );
 }
 
-async function createRecordWrites(session: Session, { actor, reader }: CommandContext): Promise<Write[]> {
+async function createRecordWrites(
+  session: Session,
+  { actor, reader }: CommandContext,
+): Promise<Write[]> {
   const records = await reader.listDocuments(buildRegisterQuery(session.id, actor));
-  return records.map(({ id }) => updateDocument('attendanceRecords', id, getRecordSessionFields(session)));
+  return records.map(({ id }) =>
+    updateDocument('attendanceRecords', id, getRecordSessionFields(session)),
+  );
 }
 
 /** Later sessions in scope take only the values that changed, so their own exceptions remain. */
 export const updateSession = defineCommand({
   roles: ['admin'],
-  inputSchema: z.object({ sessionId: idSchema, scope: seriesScopeSchema, details: sessionDetailsSchema }),
+  inputSchema: z.object({
+    sessionId: idSchema,
+    scope: seriesScopeSchema,
+    details: sessionDetailsSchema,
+  }),
   async execute({ sessionId, scope, details }, context) {
     const { reader } = context;
     const sessions = await loadSessionsInScope(reader, sessionId, scope);
@@ -68,7 +93,9 @@ export const updateSession = defineCommand({
       const facilitator = await requireActiveFacilitator(reader, details.facilitatorId);
       editedFields.facilitatorId = facilitator.id;
       editedFields.facilitatorName = facilitator.fullName;
-      writes.push(...(await createReassignmentWrites(reader, facilitator, edited.cohortId, sessions)));
+      writes.push(
+        ...(await createReassignmentWrites(reader, facilitator, edited.cohortId, sessions)),
+      );
     }
 
     const changes = sessions.map((previous) => ({
@@ -81,10 +108,14 @@ export const updateSession = defineCommand({
         writes.push(...(await createRecordWrites(updated, context)));
       }
     }
-    writes.push(...(await createChangeNotificationWrites('moved', changes.filter(isMoved), context)));
+    writes.push(
+      ...(await createChangeNotificationWrites('moved', changes.filter(isMoved), context)),
+    );
     return {
       writes,
-      auditEntries: changes.map(({ updated }) => createSessionAuditEntry('schedule.session_updated', updated)),
+      auditEntries: changes.map(({ updated }) =>
+        createSessionAuditEntry('schedule.session_updated', updated),
+      ),
     };
   },
 });

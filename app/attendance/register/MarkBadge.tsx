@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { useTheme } from '@/components/useTheme';
+import { radii, spacing } from '@/config/theme';
+import { STATUS_STYLES } from '../statusStyles';
+
+/** A status drawn as a button, for a row that can be tapped. */
+export function MarkBadge({ status }: { status: keyof typeof STATUS_STYLES }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { tone, icon } = STATUS_STYLES[status];
+  return (
+    <Row
+      gap={spacing.tiny}
+      justify="center"
+      style={[styles.badge, { backgroundColor: colors[`${tone}Fill`] }]}
+    >
+      <Icon name={icon} size={18} color={tone} />
+      <Text variant="label" color={tone} style={styles.label}>
+        {t(`attendance.statuses.${status}`)}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 110,
+    minHeight: 44,
+    marginVertical: -spacing.tiny,
+    paddingHorizontal: 6,
+    borderRadius: radii.control,
+  },
+  label: { flexShrink: 1 },
+});

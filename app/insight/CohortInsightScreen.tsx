@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RouteProps } from '@/app/navigation/useAppNavigation';
+import { CohortHeading } from '@/app/schedule/CohortHeading';
+import { ListScreen } from '@/components/ListScreen';
+import { StatRow } from '@/components/StatRow';
+import { mapLoadable } from '@/contexts/data/loadables';
+import { ConcernRow } from './ConcernRow';
+import { useCohortInsight, type CohortInsight } from './useCohortInsight';
+import { WeeklyAttendanceCard } from './WeeklyAttendanceCard';
+
+function InsightHeader({ insight }: { insight: CohortInsight }): ReactElement {
+  const { t } = useTranslation();
+  const { cohort, learnerCount, weeks, concerns } = insight;
+  const atRiskCount = concerns.filter(({ summary }) => summary.isAtRisk).length;
+  const behindCount = concerns.filter(({ minutesBehind }) => minutesBehind > 0).length;
+  return (
+    <>
+      <CohortHeading cohort={cohort} />
+      <StatRow
+        stats={[
+          { label: t('insight.stats.learners'), value: learnerCount },
+          {
+            label: t('insight.stats.atRisk'),
+            value: atRiskCount,
+            color: atRiskCount > 0 ? 'error' : 'figure',
+          },
+          {
+            label: t('insight.stats.hoursBehind'),
+            value: behindCount,
+            color: behindCount > 0 ? 'warning' : 'figure',
+          },
+        ]}
+      />
+      <WeeklyAttendanceCard weeks={weeks} />
+    </>
+  );
+}
+
+export function CohortInsightScreen({ route }: RouteProps<'CohortInsight'>): ReactElement {
+  const { t } = useTranslation();
+  const insightQuery = useCohortInsight(route.params.cohortId);
+  const insight = insightQuery.data;
+  return (
+    <ListScreen
+      title={t('insight.title')}
+      header={insight && <InsightHeader insight={insight} />}
+      query={mapLoadable(insightQuery, ({ concerns }) => concerns)}
+      errorTitle={t('insight.loadError')}
+      empty={{
+        icon: 'check-circle-outline',
+        tone: 'success',
+        title: t('insight.emptyTitle'),
+        message: t('insight.emptyMessage'),
+      }}
+      getKey={({ summary }) => summary.id}
+      getSectionTitle={() => t('insight.attentionSection')}
+      renderRow={(concerns) => <ConcernRow concerns={concerns} />}
+    />
+  );
+}
