@@ -41,3 +41,7 @@ export async function pickDateTime(label: Name, value: string): Promise<void> {
   await pressButton(label);
   await confirmDateTime(value);
 }
+
+export async function toggleSwitch(name: Name): Promise<void> {
+  await fireEvent.press(await screen.findByRole('switch', { name }));
+}
