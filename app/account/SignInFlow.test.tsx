@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { sampleUserByRole } from '@/demo/sampleData/users';
 import { AppError } from '@/domain/common/errors';
-import { FAKE_PASSWORD, FAKE_SIGN_IN_CODE } from '@/tests/support/FakeAuthService';
+import { FAKE_PASSWORD, FAKE_SIGN_IN_CODE } from '@/dev/fakes/FakeAuthService';
 import { fillField, pressButton, selectOption } from '@/tests/support/formActions';
 import { enterSignInCode, signIn, startMfaEnrolment } from '@/tests/support/pages/account';
 import { renderApp } from '@/tests/support/renderApp';

@@ -1,71 +1,90 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnEnrolments } from '@/app/home/useEnrolments';
-import { useDocuments } from '@/contexts/data/useDocuments';
+import { useSchedule } from '@/app/schedule/useSchedule';
+import { useSessionFormatters } from '@/app/schedule/useSessionFormatters';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
-import { useToday } from '@/contexts/useNow';
 import { getClockTime } from '@/domain/common/time';
-import {
-  buildFacilitatorReminderSessionsQuery,
-  buildLearnerReminderSessionsQuery,
-} from '@/domain/notifications/queries';
-import { getReminderTime } from '@/domain/notifications/reminders';
+import { planReminders } from '@/domain/notifications/planReminders';
+import type { SessionOwner } from '@/domain/schedule/queries';
 import type { Session } from '@/domain/schedule/types';
-import type { PushMessage } from '@/services/push/PushService';
+import type { Reminder } from '@/services/push/PushService';
 import { useMutedKinds } from './useMutedKinds';
 import { usePushPermission } from './usePushPermission';
 
-/** Leaves the scheduled reminders as they are while sessions or the preferences are unknown. */
-function useScheduledReminders(sessions: Session[] | undefined): void {
+function ReminderScheduler({ sessions }: { sessions: Session[] }): null {
   const { t } = useTranslation();
+  const { formatSessionTitle } = useSessionFormatters();
   const { clock, push } = useServices();
   const userId = useSession().user.id;
   const { permission } = usePushPermission();
   const isMuted = useMutedKinds().data?.includes('class_reminder');
 
   useEffect(() => {
-    if (!sessions || isMuted === undefined || permission !== 'granted') return;
-    const reminders = sessions.flatMap((session) => {
-      const deliverAt = getReminderTime(session, clock.getNow());
-      const message: PushMessage = {
-        id: `session_${session.id}`,
-        userId,
-        title: session.title,
-        body: t('notifications.reminderBody', {
-          time: getClockTime(session.start),
-          venue: session.venue,
-        }),
-        target: { refCollection: 'sessions', refId: session.id, enrolmentId: null },
-        notificationId: null,
-      };
-      return deliverAt && !isMuted ? [{ message, deliverAt }] : [];
-    });
-    void push.replaceReminders(reminders);
-  }, [clock, isMuted, permission, push, sessions, t, userId]);
-}
+    if (isMuted === undefined || permission !== 'granted') return;
+    const reminders = planReminders(sessions, clock.getNow()).map(
+      ({ session, deliverAt }): Reminder => ({
+        deliverAt,
+        message: {
+          id: `session_${session.id}`,
+          userId,
+          title: formatSessionTitle(session),
+          body: t('notifications.reminderBody', {
+            time: getClockTime(session.start),
+            venue: session.venue,
+          }),
+          target: { refCollection: 'sessions', refId: session.id, enrolmentId: null },
+          notificationId: null,
+        },
+      }),
+    );
+    void push.replaceReminders(isMuted ? [] : reminders);
+  }, [clock, formatSessionTitle, isMuted, permission, push, sessions, t, userId]);
 
-function LearnerReminders(): null {
-  const today = useToday();
-  const cohortIds = useOwnEnrolments()
-    .data?.filter(({ status }) => status === 'active')
-    .map(({ cohortId }) => cohortId);
-  const query = cohortIds?.length ? buildLearnerReminderSessionsQuery(cohortIds, today) : null;
-  const { data: sessions } = useDocuments(query, { isLive: true, cacheKey: 'reminders' });
-  useScheduledReminders(cohortIds?.length === 0 ? [] : sessions);
   return null;
 }
 
-function FacilitatorReminders(): null {
-  const query = buildFacilitatorReminderSessionsQuery(useSession().user.id, useToday());
-  const { data: sessions } = useDocuments(query, { isLive: true, cacheKey: 'reminders' });
-  useScheduledReminders(sessions);
-  return null;
+interface ScheduleLoaderProps {
+  owners: SessionOwner[];
+  loadedSessions: Session[];
 }
 
-/** Keeps the phone's scheduled reminders equal to the user's next sessions. Renders nothing. */
+/** Nests one OwnerScheduleLoader per owner, because a hook cannot be called in a loop. */
+function ScheduleLoader({ owners, loadedSessions }: ScheduleLoaderProps): ReactElement {
+  const [owner, ...otherOwners] = owners;
+  if (!owner) return <ReminderScheduler sessions={loadedSessions} />;
+  return <OwnerScheduleLoader owner={owner} owners={otherOwners} loadedSessions={loadedSessions} />;
+}
+
+function OwnerScheduleLoader({
+  owner,
+  owners,
+  loadedSessions,
+}: ScheduleLoaderProps & { owner: SessionOwner }): ReactElement | null {
+  const sessions = useSchedule(owner).data;
+  return sessions ? (
+    <ScheduleLoader owners={owners} loadedSessions={[...loadedSessions, ...sessions]} />
+  ) : null;
+}
+
+function LearnerReminders(): ReactElement | null {
+  const enrolments = useOwnEnrolments().data;
+  if (!enrolments) return null;
+  const owners = enrolments
+    .filter(({ status }) => status === 'active')
+    .map(({ cohortId }) => ({ cohortId }));
+  return <ScheduleLoader owners={owners} loadedSessions={[]} />;
+}
+
+/**
+ * Keeps the phone's reminders in step with the user's schedules, and leaves them unchanged until
+ * those have loaded. Loading them also caches the Schedule screen. Renders nothing.
+ */
 export function ClassReminders(): ReactElement | null {
-  const { role } = useSession().user;
+  const { id, role } = useSession().user;
   if (role === 'learner') return <LearnerReminders />;
-  return role === 'facilitator' ? <FacilitatorReminders /> : null;
+  return role === 'facilitator' ? (
+    <ScheduleLoader owners={[{ facilitatorId: id }]} loadedSessions={[]} />
+  ) : null;
 }

@@ -17,7 +17,7 @@ function navigateToTarget(
         ? navigation.popTo('Tabs', { screen: 'EvidenceQueue' })
         : navigation.navigate('EvidenceDetail', { evidenceId: refId });
     case 'moduleResults':
-      return navigation.navigate('Enrolment');
+      return navigation.navigate('ResultDetail', { resultId: refId });
     case 'statements':
       return navigation.navigate('StatementDetail', { statementId: refId });
     case 'learnerDocuments':

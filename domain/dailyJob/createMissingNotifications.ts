@@ -3,13 +3,13 @@ import type { AuditEntry } from '@/domain/audit/types';
 import { splitIntoBatches } from '@/domain/common/arrays';
 import { createNotificationWrite } from '@/domain/notifications/createNotificationWrite';
 import type { NotificationDraft } from '@/domain/notifications/types';
-import type { DailyTaskContext } from './types';
+import type { ProviderTaskContext } from './types';
 
 const BATCH_SIZE = 200;
 
 /** Creates the drafts whose id is unused, so a repeated run neither duplicates one nor marks it unread. */
 export async function createMissingNotifications(
-  { database, provider, now }: DailyTaskContext,
+  { database, provider, now }: ProviderTaskContext,
   drafts: NotificationDraft[],
   auditEntry: Omit<AuditEntry, 'details'>,
 ): Promise<void> {

@@ -4,7 +4,7 @@ import type { NotificationDraft } from '@/domain/notifications/types';
 import type { Session } from '@/domain/schedule/types';
 import { createMissingNotifications } from './createMissingNotifications';
 import { buildSessionsOnDateQuery } from './queries';
-import type { DailyTaskContext } from './types';
+import type { ProviderTaskContext } from './types';
 
 function createReminderDraft(
   session: Session,
@@ -27,7 +27,7 @@ function createReminderDraft(
   };
 }
 
-async function sendSessionReminders(context: DailyTaskContext, session: Session): Promise<void> {
+async function sendSessionReminders(context: ProviderTaskContext, session: Session): Promise<void> {
   const roster = await context.reader.listDocuments({
     collection: 'enrolments',
     filters: [
@@ -48,7 +48,7 @@ async function sendSessionReminders(context: DailyTaskContext, session: Session)
 }
 
 /** Reminds the roster and the facilitator of each of tomorrow's sessions. */
-export async function sendClassReminders(context: DailyTaskContext): Promise<void> {
+export async function sendClassReminders(context: ProviderTaskContext): Promise<void> {
   const tomorrow = addCalendarDays(getCalendarDate(context.now), 1);
   for await (const sessions of iteratePages(context.reader, buildSessionsOnDateQuery(tomorrow))) {
     for (const session of sessions.filter(({ cancelled }) => !cancelled)) {

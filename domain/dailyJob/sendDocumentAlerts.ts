@@ -5,14 +5,14 @@ import type { LearnerDocument } from '@/domain/documents/types';
 import type { NotificationDraft } from '@/domain/notifications/types';
 import { createMissingNotifications } from './createMissingNotifications';
 import { buildExpiringDocumentsQuery } from './queries';
-import type { DailyTaskContext } from './types';
+import type { ProviderTaskContext } from './types';
 
 const ALERT_LEAD_DAYS = 14;
 /** An expired document is still alerted for this long, in case no earlier run saw it. */
 const CATCH_UP_DAYS = 7;
 
 async function sendDocumentAlert(
-  context: DailyTaskContext,
+  context: ProviderTaskContext,
   document: LearnerDocument,
 ): Promise<void> {
   const summary = await context.reader.getDocument('progressSummaries', document.enrolmentId);
@@ -43,7 +43,7 @@ async function sendDocumentAlert(
   });
 }
 
-export async function sendDocumentAlerts(context: DailyTaskContext): Promise<void> {
+export async function sendDocumentAlerts(context: ProviderTaskContext): Promise<void> {
   const today = getCalendarDate(context.now);
   const query = buildExpiringDocumentsQuery(
     addCalendarDays(today, -CATCH_UP_DAYS),

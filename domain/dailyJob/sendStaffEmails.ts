@@ -5,7 +5,7 @@ import { iteratePages, type DocumentReader } from '@/domain/database/reader';
 import { setDocument } from '@/domain/database/writes';
 import type { LogEntry } from '@/domain/logbook/types';
 import type { Role, User } from '@/domain/people/types';
-import type { DailyEmailContent, DailyTaskContext } from './types';
+import type { DailyEmailContent, EmailTaskContext } from './types';
 
 interface Mailing {
   /** Each user is considered once per id. */
@@ -16,7 +16,7 @@ interface Mailing {
 }
 
 async function sendEmailOnce(
-  { database, provider, now, sendEmail }: DailyTaskContext,
+  { database, provider, now, sendEmail }: EmailTaskContext,
   mailing: Mailing,
   recipient: User,
 ): Promise<void> {
@@ -36,7 +36,7 @@ async function sendEmailOnce(
   ]);
 }
 
-async function sendMailing(context: DailyTaskContext, mailing: Mailing): Promise<void> {
+async function sendMailing(context: EmailTaskContext, mailing: Mailing): Promise<void> {
   const pages = iteratePages(context.reader, {
     collection: 'users',
     filters: [
@@ -74,7 +74,7 @@ async function getSignOffDigest(
 }
 
 /** The first run of each week emails the mentors who have pending entries. */
-export function sendSignOffDigests(context: DailyTaskContext): Promise<void> {
+export function sendSignOffDigests(context: EmailTaskContext): Promise<void> {
   return sendMailing(context, {
     id: `signOffDigest_${getWeekStartDate(getCalendarDate(context.now))}`,
     role: 'mentor',
@@ -83,7 +83,7 @@ export function sendSignOffDigests(context: DailyTaskContext): Promise<void> {
 }
 
 /** Gives admins a copy of the chain's head outside the database. */
-export async function sendAuditCheckpoints(context: DailyTaskContext): Promise<void> {
+export async function sendAuditCheckpoints(context: EmailTaskContext): Promise<void> {
   const head = await appendPendingEvents(context.database, context.provider.id);
   if (head.sequenceNumber === 0) return;
   await sendMailing(context, {

@@ -19,10 +19,12 @@ export interface DailyJobEnvironment {
   sendEmail: (email: DailyEmail) => Promise<void>;
 }
 
-export interface DailyTaskContext extends DailyJobEnvironment {
+export interface ProviderTaskContext extends Omit<DailyJobEnvironment, 'sendEmail'> {
   provider: Provider;
   /** Reads only the documents of provider. */
   reader: DocumentReader;
   /** Records a failure that must not stop the remaining work. */
   reportError: (error: unknown) => void;
 }
+
+export type EmailTaskContext = ProviderTaskContext & DailyJobEnvironment;
