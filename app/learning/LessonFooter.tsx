@@ -14,7 +14,11 @@ interface LessonFooterProps {
   isCompleted: boolean;
 }
 
-export function LessonFooter({ enrolment, position, isCompleted }: LessonFooterProps): ReactElement {
+export function LessonFooter({
+  enrolment,
+  position,
+  isCompleted,
+}: LessonFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { clock, haptics } = useServices();

@@ -21,7 +21,9 @@ export function LessonScreen({ route }: RouteProps<'Lesson'>): ReactElement {
   const { t } = useTranslation();
   return (
     <EnrolmentGate title={t('learning.lesson.title')} errorTitle={t('learning.lesson.loadError')}>
-      {(enrolment) => <PublishedLessonGate enrolment={enrolment} lessonId={route.params.lessonId} />}
+      {(enrolment) => (
+        <PublishedLessonGate enrolment={enrolment} lessonId={route.params.lessonId} />
+      )}
     </EnrolmentGate>
   );
 }

@@ -25,7 +25,10 @@ export function ModuleCard({ module, completedLessonIds, onPress }: ModuleCardPr
       <ListRow
         isFlush
         leading={
-          <IconTile icon={MODULE_KIND_ICONS[module.kind]} tone={isComplete ? 'success' : 'primary'} />
+          <IconTile
+            icon={MODULE_KIND_ICONS[module.kind]}
+            tone={isComplete ? 'success' : 'primary'}
+          />
         }
         title={module.title}
         subtitle={t('learning.codeAndCredits', { code: module.moduleCode, count: module.credits })}

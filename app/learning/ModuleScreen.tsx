@@ -67,7 +67,12 @@ function LessonList({ module, learning }: { module: Module; learning: Learning }
       <SectionHeader title={t('learning.module.lessons')} />
       <RowGroup>
         {module.publishedLessons.map((lesson, lessonIndex) => (
-          <LessonRow key={lesson.id} lesson={lesson} lessonIndex={lessonIndex} learning={learning} />
+          <LessonRow
+            key={lesson.id}
+            lesson={lesson}
+            lessonIndex={lessonIndex}
+            learning={learning}
+          />
         ))}
       </RowGroup>
       <SaveModuleButton module={module} />

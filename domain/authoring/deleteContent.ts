@@ -4,11 +4,16 @@ import { AppError } from '@/domain/common/errors';
 import { idSchema } from '@/domain/common/schemas';
 import { hasDocuments, requireDocument, type DocumentReader } from '@/domain/database/reader';
 import { deleteDocument, updateDocument } from '@/domain/database/writes';
+import { createDetachWrites } from '@/domain/media/attachUploads';
 import { createLessonAuditEntry, createModuleAuditEntry } from './auditEntries';
 import { readModuleContent, requireEditableLesson, type ModuleContent } from './editableContent';
 import { assertCanEditContent, AUTHOR_ROLES } from './permissions';
 import { createLessonListWrites } from './publication';
-import { buildLessonProgressQuery, buildModuleRecordsQuery, MODULE_RECORD_COLLECTIONS } from './queries';
+import {
+  buildLessonProgressQuery,
+  buildModuleRecordsQuery,
+  MODULE_RECORD_COLLECTIONS,
+} from './queries';
 
 async function hasModuleRecords(
   reader: DocumentReader,
@@ -27,7 +32,7 @@ async function hasModuleRecords(
 export const deleteModule = defineCommand({
   roles: AUTHOR_ROLES,
   inputSchema: z.object({ moduleId: idSchema }),
-  async execute({ moduleId }, { actor, reader }) {
+  async execute({ moduleId }, { actor, now, reader }) {
     const { module, lessons } = await readModuleContent(reader, moduleId);
     [module, ...lessons].forEach((content) => assertCanEditContent(actor, content));
     if (await hasModuleRecords(reader, { module, lessons })) {
@@ -39,6 +44,7 @@ export const deleteModule = defineCommand({
       writes: [
         deleteDocument('modules', moduleId),
         ...lessonIds.map((lessonId) => deleteDocument('lessons', lessonId)),
+        ...lessons.flatMap((lesson) => createDetachWrites(lesson.attachments, now)),
         updateDocument('programmes', programme.id, {
           publishedLessonIds: programme.publishedLessonIds.filter((id) => !lessonIds.includes(id)),
         }),
@@ -63,6 +69,7 @@ export const deleteLesson = defineCommand({
     return {
       writes: [
         deleteDocument('lessons', lessonId),
+        ...createDetachWrites(lesson.attachments, context.now),
         ...(await createLessonListWrites(context.reader, module, remainingLessons)),
       ],
       auditEntries: [createLessonAuditEntry('authoring.lesson_deleted', lesson)],

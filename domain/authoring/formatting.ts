@@ -48,7 +48,9 @@ function toggleMarker(line: string, marker: string): string {
     return line;
   }
   const isMarked = content.startsWith(marker) && content.endsWith(marker);
-  const toggled = isMarked ? content.slice(marker.length, -marker.length) : marker + content + marker;
+  const toggled = isMarked
+    ? content.slice(marker.length, -marker.length)
+    : marker + content + marker;
   const contentIndex = line.lastIndexOf(content);
   return line.slice(0, contentIndex) + toggled + line.slice(contentIndex + content.length);
 }
@@ -74,7 +76,11 @@ export function toggleInlineFormat(
     };
   }
   const lines = state.text.slice(range.start, range.end).split('\n');
-  return replaceRange(state.text, range, lines.map((line) => toggleMarker(line, marker)).join('\n'));
+  return replaceRange(
+    state.text,
+    range,
+    lines.map((line) => toggleMarker(line, marker)).join('\n'),
+  );
 }
 
 function collapseSelection({ text, selection }: EditorState): EditorState {

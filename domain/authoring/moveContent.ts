@@ -16,7 +16,9 @@ export const moveModule = defineCommand({
   inputSchema: z.object({ moduleId: idSchema, direction: directionSchema }),
   async execute({ moduleId, direction }, context) {
     const module = await requireEditableModule(moduleId, context);
-    const modules = await context.reader.listDocuments(buildProgrammeModulesQuery(module.programmeId));
+    const modules = await context.reader.listDocuments(
+      buildProgrammeModulesQuery(module.programmeId),
+    );
     const activeModules = modules.filter(({ archived }) => !archived);
     const movedModules = swapWithNeighbour(activeModules, module, direction);
     return {

@@ -34,10 +34,15 @@ export async function createModuleStatusWrites(
   const lessonWrites = await Promise.all(
     changedModules.map(async ({ id, status }) => {
       const lessons = await reader.listDocuments(buildModuleLessonsQuery(id));
-      return lessons.map((lesson) => updateDocument('lessons', lesson.id, { moduleStatus: status }));
+      return lessons.map((lesson) =>
+        updateDocument('lessons', lesson.id, { moduleStatus: status }),
+      );
     }),
   );
-  return [...lessonWrites.flat(), ...(await createModuleWrites(reader, programmeId, changedModules))];
+  return [
+    ...lessonWrites.flat(),
+    ...(await createModuleWrites(reader, programmeId, changedModules)),
+  ];
 }
 
 /** Updates the module's and the programme's lesson lists to match sortedLessons. */
@@ -46,6 +51,8 @@ export function createLessonListWrites(
   module: Module,
   sortedLessons: Lesson[],
 ): Promise<Write[]> {
-  const publishedLessons = sortedLessons.filter(isPublished).map(({ id, title }) => ({ id, title }));
+  const publishedLessons = sortedLessons
+    .filter(isPublished)
+    .map(({ id, title }) => ({ id, title }));
   return createModuleWrites(reader, module.programmeId, [{ ...module, publishedLessons }]);
 }

@@ -18,16 +18,13 @@ export function buildModuleLessonsQuery(moduleId: string): Query<'lessons'> {
   };
 }
 
-export function buildActiveProgrammesQuery(): Query<'programmes'> {
-  return {
-    collection: 'programmes',
-    filters: [['archived', '==', false]],
-    orderBy: [['title', 'asc']],
-  };
-}
-
 /** The collections whose documents refer to a module. */
-export const MODULE_RECORD_COLLECTIONS = ['evidence', 'logEntries', 'moduleResults', 'sessions'] as const;
+export const MODULE_RECORD_COLLECTIONS = [
+  'evidence',
+  'logEntries',
+  'moduleResults',
+  'sessions',
+] as const;
 type ModuleRecordCollection = (typeof MODULE_RECORD_COLLECTIONS)[number];
 
 export function buildModuleRecordsQuery(

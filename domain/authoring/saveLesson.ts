@@ -7,6 +7,7 @@ import { idSchema } from '@/domain/common/schemas';
 import type { DocumentReader } from '@/domain/database/reader';
 import { setDocument } from '@/domain/database/writes';
 import { PUBLICATION_STATUSES, type Lesson } from '@/domain/learning/types';
+import { attachUploads, createDetachWrites } from '@/domain/media/attachUploads';
 import type { User } from '@/domain/people/types';
 import { createLessonAuditEntry } from './auditEntries';
 import { readModuleContent, requireEditableLesson, type ModuleContent } from './editableContent';
@@ -69,12 +70,25 @@ function createEmptyLesson(id: string, { module, lessons }: ModuleContent, autho
 export const saveLesson = defineCommand({
   roles: AUTHOR_ROLES,
   inputSchema: lessonInputSchema,
-  async execute({ id, moduleId, ...fields }, { actor, reader }) {
+  async execute({ id, moduleId, media, ...fields }, context) {
+    const { actor, now, reader } = context;
     const storedLesson = await reader.getDocument('lessons', id);
     const content = await readModuleContent(reader, storedLesson?.moduleId ?? moduleId);
     const lesson = storedLesson ?? createEmptyLesson(id, content, actor);
     assertCanEditContent(actor, lesson);
-    return createLessonOutcome(reader, content, { ...lesson, ...fields });
+
+    const { files: attachments, writes: attachWrites } = await attachUploads(
+      { purpose: 'attachment', recordId: id, references: media, currentFiles: lesson.attachments },
+      context,
+    );
+    const attachmentKeys = attachments.map(({ key }) => key);
+    const removedFiles = lesson.attachments.filter(({ key }) => !attachmentKeys.includes(key));
+    const savedLesson = { ...lesson, ...fields, attachments, attachmentKeys };
+    const { writes, auditEntries } = await createLessonOutcome(reader, content, savedLesson);
+    return {
+      writes: [...writes, ...attachWrites, ...createDetachWrites(removedFiles, now)],
+      auditEntries,
+    };
   },
 });
 

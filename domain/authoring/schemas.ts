@@ -1,6 +1,8 @@
 import * as z from 'zod/mini';
 import { createRequiredTextSchema, idSchema, nameSchema } from '@/domain/common/schemas';
 import { MODULE_KINDS, PUBLICATION_STATUSES } from '@/domain/learning/types';
+import { mediaReferencesSchema } from '@/domain/media/schemas';
+import type { AnyFile } from '@/domain/media/types';
 
 export const MAX_MODULES_PER_PROGRAMME = 200;
 export const MAX_TASKS_PER_MODULE = 50;
@@ -21,7 +23,7 @@ export const moduleInputSchema = z.extend(moduleFieldsSchema, {
   programmeId: idSchema,
 });
 
-export const lessonFieldsSchema = z.object({
+const lessonFieldsSchema = z.object({
   title: nameSchema,
   body: createRequiredTextSchema(MAX_LESSON_BODY_LENGTH),
 });
@@ -30,8 +32,14 @@ export const lessonInputSchema = z.extend(lessonFieldsSchema, {
   id: idSchema,
   moduleId: idSchema,
   status: z.enum(PUBLICATION_STATUSES),
+  media: mediaReferencesSchema,
 });
 
-export type LessonFields = z.infer<typeof lessonFieldsSchema>;
+/** The editor's values. The sync queue uploads files and sends them as `media`. */
+export const lessonFormSchema = z.extend(lessonFieldsSchema, {
+  files: z.array(z.custom<AnyFile>()),
+});
+
+export type LessonFormValues = z.infer<typeof lessonFormSchema>;
 export type ModuleFields = z.infer<typeof moduleFieldsSchema>;
 export type ModuleInput = z.infer<typeof moduleInputSchema>;

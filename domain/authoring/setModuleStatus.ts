@@ -15,7 +15,9 @@ export const setModuleStatus = defineCommand({
   async execute({ moduleId, status }, context) {
     const module = { ...(await requireEditableModule(moduleId, context)), status };
     assertModuleNotArchived(module);
-    const action = isPublished(module) ? 'authoring.module_published' : 'authoring.module_unpublished';
+    const action = isPublished(module)
+      ? 'authoring.module_published'
+      : 'authoring.module_unpublished';
     return {
       writes: await createModuleStatusWrites(context.reader, module.programmeId, [module]),
       auditEntries: [createModuleAuditEntry(action, module)],
@@ -50,11 +52,13 @@ export const publishDraftModules = defineCommand({
   inputSchema: z.object({ programmeId: idSchema }),
   async execute({ programmeId }, { actor, reader }) {
     const storedModules = await reader.listDocuments(buildProgrammeModulesQuery(programmeId));
-    const modules = listPublishableModules(storedModules, actor).map(
-      (module): Module => ({ ...module, status: 'published' }),
-    );
+    const modules = listPublishableModules(storedModules, actor).map((module): Module => ({
+      ...module,
+      status: 'published',
+    }));
     return {
-      writes: modules.length > 0 ? await createModuleStatusWrites(reader, programmeId, modules) : [],
+      writes:
+        modules.length > 0 ? await createModuleStatusWrites(reader, programmeId, modules) : [],
       auditEntries: modules.map((module) =>
         createModuleAuditEntry('authoring.module_published', module),
       ),

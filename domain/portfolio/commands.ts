@@ -1,1 +1,4 @@
-export const portfolioCommands = {};
+import { assessEvidence } from './assessEvidence';
+import { submitEvidence } from './submitEvidence';
+
+export const portfolioCommands = { assessEvidence, submitEvidence };

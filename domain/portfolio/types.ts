@@ -20,7 +20,7 @@ export interface Evidence extends TrainingRecord {
   description: string;
   mediaKeys: string[];
   media: MediaFile[];
-  ownWorkDeclared: true;
+  ownWorkDeclared: boolean;
   status: EvidenceStatus;
   submittedAt: Timestamp;
   assessorId: string | null;
