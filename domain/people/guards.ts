@@ -1,11 +1,11 @@
 import type { CommandContext } from '@/domain/commands/types';
 import { AppError } from '@/domain/common/errors';
-import { hasDocuments, type DocumentReader } from '@/domain/database/reader';
-import { buildPeopleQuery, buildUserByEmailQuery } from './queries';
+import type { DocumentReader } from '@/domain/database/reader';
+import { buildPeopleQuery } from './queries';
 import type { User } from './types';
 
 export async function assertEmailAvailable(email: string, context: CommandContext): Promise<void> {
-  if (await hasDocuments(context.reader, buildUserByEmailQuery(email))) {
+  if (await context.isEmailInUse(email)) {
     throw new AppError('people.email_in_use', 'email belongs to another user');
   }
 }
@@ -23,17 +23,13 @@ export function assertOtherUser(user: User, actor: User): void {
   }
 }
 
-export async function isSoleAdmin(reader: DocumentReader, user: User): Promise<boolean> {
-  if (user.role !== 'admin' || !user.active) {
-    return false;
+export async function assertNotSoleAdmin(reader: DocumentReader, user: User): Promise<void> {
+  if (user.role !== 'admin') {
+    return;
   }
   const query = buildPeopleQuery({ role: 'admin', active: true });
   const admins = await reader.listDocuments({ ...query, limit: 2 });
-  return admins.length === 1;
-}
-
-export async function assertNotSoleAdmin(reader: DocumentReader, user: User): Promise<void> {
-  if (await isSoleAdmin(reader, user)) {
+  if (admins.every((admin) => admin.id === user.id)) {
     throw new AppError('people.last_admin', `userId ${user.id} is the only active admin`);
   }
 }

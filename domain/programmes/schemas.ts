@@ -20,3 +20,5 @@ export const cohortInputSchema = z.object({
   programmeId: idSchema,
   name: nameSchema,
 });
+
+export type ProgrammeInput = z.infer<typeof programmeInputSchema>;

@@ -1,0 +1,138 @@
+import { useState, type ReactElement } from 'react';
+import { useController, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { QueryScreen } from '@/app/admin/QueryScreen';
+import { useFormCommand } from '@/app/admin/useFormCommand';
+import type { RouteProps } from '@/app/navigation/useAppNavigation';
+import { PersonPickerSheet } from '@/app/people/PersonPickerSheet';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { CheckboxRow } from '@/components/CheckboxRow';
+import { FieldMessage } from '@/components/form/FieldMessage';
+import { PickerInput } from '@/components/form/PickerInput';
+import { useZodForm } from '@/components/form/useZodForm';
+import { RowGroup } from '@/components/RowGroup';
+import { Screen } from '@/components/Screen';
+import { SectionHeader } from '@/components/SectionHeader';
+import { StatusChip } from '@/components/StatusChip';
+import { combineLoadables } from '@/contexts/data/loadables';
+import { useDocuments } from '@/contexts/data/useDocuments';
+import {
+  listMentorAssignments,
+  type MentorAssignment,
+} from '@/domain/enrolments/listMentorAssignments';
+import { buildMentorEnrolmentsQuery } from '@/domain/enrolments/queries';
+import { MAX_REASSIGNED_ENROLMENT_COUNT, reassignmentSchema } from '@/domain/enrolments/schemas';
+import type { User } from '@/domain/people/types';
+import { buildPendingEntriesQuery } from '@/domain/signOff/queries';
+
+interface ReassignmentFormProps {
+  mentorId: string;
+  assignments: MentorAssignment[];
+}
+
+function ReassignmentForm({ mentorId, assignments }: ReassignmentFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useZodForm(reassignmentSchema, {
+    mentorId,
+    newMentorId: '',
+    enrolmentIds: assignments
+      .slice(0, MAX_REASSIGNED_ENROLMENT_COUNT)
+      .map(({ enrolmentId }) => enrolmentId),
+  });
+  const newMentor = useController({ control, name: 'newMentorId' });
+  const selection = useController({ control, name: 'enrolmentIds' });
+  const { isDirty } = useFormState({ control });
+  const [newMentorName, setNewMentorName] = useState('');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { execute, isPending } = useFormCommand('reassignMentor', {
+    isDirty,
+    errorTitle: t('enrolments.reassign.error'),
+  });
+
+  function selectMentor(mentor: User): void {
+    newMentor.field.onChange(mentor.id);
+    setNewMentorName(mentor.fullName);
+  }
+
+  function toggleEnrolment(enrolmentId: string, isChecked: boolean): void {
+    const otherIds = selection.field.value.filter((id) => id !== enrolmentId);
+    selection.field.onChange(isChecked ? [...otherIds, enrolmentId] : otherIds);
+  }
+
+  return (
+    <Screen
+      title={t('enrolments.reassign.title')}
+      footer={
+        <Button
+          label={t('enrolments.reassign.confirm')}
+          isLoading={isPending}
+          onPress={handleSubmit(execute)}
+        />
+      }
+    >
+      <Banner tone="info" message={t('enrolments.reassign.notice')} />
+      <PickerInput
+        label={t('enrolments.reassign.newMentor')}
+        icon="chevron-down"
+        valueText={newMentorName}
+        errorMessage={newMentor.fieldState.error?.message}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      <SectionHeader title={t('common.tabs.apprentices')} />
+      <FieldMessage errorMessage={selection.fieldState.error?.message} />
+      <RowGroup>
+        {assignments.map(({ enrolmentId, learnerName, workplace, pendingEntryCount }) => (
+          <CheckboxRow
+            key={enrolmentId}
+            title={learnerName}
+            subtitle={workplace}
+            trailing={
+              pendingEntryCount > 0 && (
+                <StatusChip
+                  tone="warning"
+                  icon="clock-outline"
+                  label={t('enrolments.reassign.pendingCount', { count: pendingEntryCount })}
+                />
+              )
+            }
+            isChecked={selection.field.value.includes(enrolmentId)}
+            onChange={(isChecked) => toggleEnrolment(enrolmentId, isChecked)}
+          />
+        ))}
+      </RowGroup>
+      {isPickerOpen && (
+        <PersonPickerSheet
+          title={t('enrolments.chooseMentor')}
+          personRole="mentor"
+          excludedIds={[mentorId]}
+          onSelect={selectMentor}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ReassignMentorScreen({ route }: RouteProps<'ReassignMentor'>): ReactElement {
+  const { t } = useTranslation();
+  const { mentorId } = route.params;
+  const workloadQuery = combineLoadables({
+    enrolments: useDocuments(buildMentorEnrolmentsQuery(mentorId)),
+    entries: useDocuments(buildPendingEntriesQuery(mentorId)),
+  });
+  return (
+    <QueryScreen
+      title={t('enrolments.reassign.title')}
+      query={workloadQuery}
+      errorTitle={t('enrolments.reassign.loadError')}
+    >
+      {({ enrolments, entries }) => (
+        <ReassignmentForm
+          mentorId={mentorId}
+          assignments={listMentorAssignments(enrolments, entries)}
+        />
+      )}
+    </QueryScreen>
+  );
+}

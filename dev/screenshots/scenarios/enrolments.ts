@@ -1,0 +1,26 @@
+import { getSampleEnrolmentId } from '@/demo/sampleData/enrolments';
+import { sampleLearners } from '@/demo/sampleData/users';
+import type { Scenario } from '@/dev/screenshots/types';
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'detail',
+    role: 'admin',
+    path: `enrolments/${getSampleEnrolmentId(sampleLearners.sipho)}`,
+    async run(app) {
+      async function captureForm(name: string, menuItemLabel: string): Promise<void> {
+        await app.tap(app.t('common.more'));
+        await app.tap(menuItemLabel);
+        await app.capture(name);
+        await app.tap(app.t('common.back'));
+      }
+
+      await app.capture('detail');
+      await app.scroll();
+      await app.capture('detail-end');
+      await captureForm('edit', app.t('enrolments.editTitle'));
+      await captureForm('withdraw', app.t('enrolments.statusActions.withdrawn'));
+      await captureForm('no-other-cohort', app.t('enrolments.changeCohort'));
+    },
+  },
+];
