@@ -4,6 +4,7 @@ import type { User } from '@/domain/people/types';
 import type { Clock } from '@/services/device/Clock';
 import type { BackendServices, PersistentServices } from '@/services/Services';
 import { createDemoDatabase } from './backend/createDemoDatabase';
+import { createDemoMediaServices } from './backend/createDemoMediaServices';
 import type { MemoryServer } from './backend/MemoryServer';
 import { createDemoVerificationService } from './createDemoVerificationService';
 import { MemoryPushService } from './MemoryPushService';
@@ -17,6 +18,7 @@ export function createDemoBackendServices(
 ): BackendServices {
   const getActor = (): Promise<User> => requireDocument(server.database, 'users', getActorId());
   return {
+    ...createDemoMediaServices(server, clock, getActorId),
     audit: {
       verifyChainSegment: async (request) =>
         verifyChainSegment(server.database, await getActor(), request),

@@ -3,6 +3,7 @@ import { requireDocument } from '@/domain/database/reader';
 import type { Role, User } from '@/domain/people/types';
 import type { DeviceServices, Services } from '@/services/Services';
 import { UserSession } from '@/services/session/UserSession';
+import { createDemoDirectories } from './createDemoDirectories';
 import { createDemoBackendServices, createDemoPersistentServices } from './createDemoServices';
 import { createSampleServer } from './sampleData/createSampleServer';
 import { SAMPLE_PROVIDER_ID } from './sampleData/provider';
@@ -19,7 +20,7 @@ export interface Demo {
   openSession(role: Role): Promise<DemoSession>;
 }
 
-/** All of a demo's data is in memory, so dropping the returned object resets it. */
+/** A demo's records are in memory: dropping the returned object and calling deleteDemoFiles resets it. */
 export async function startDemo(deviceServices: DeviceServices): Promise<Demo> {
   const { clock, random } = deviceServices;
   const server = await createSampleServer(clock.getNow(), random);
@@ -31,11 +32,13 @@ export async function startDemo(deviceServices: DeviceServices): Promise<Demo> {
     }
   });
   const persistentServices = createDemoPersistentServices();
+  const directories = await createDemoDirectories(deviceServices);
   return {
     async openSession(role) {
       const user = await requireDocument(server.database, 'users', sampleUserByRole[role].id);
       const services: Services = {
         ...deviceServices,
+        ...directories,
         ...persistentServices,
         ...createDemoBackendServices(server, clock, () => user.id),
       };

@@ -6,6 +6,8 @@ import type { Database } from './database/Database';
 import type { Clock } from './device/Clock';
 import type { Connectivity } from './device/Connectivity';
 import type { Haptics } from './device/Haptics';
+import type { FileServices } from './files/FileServices';
+import type { MediaBackendServices } from './media/MediaStore';
 import type { PushService } from './push/PushService';
 import type { SharingService } from './sharing/SharingService';
 import type { SpeechService } from './speech/SpeechService';
@@ -13,7 +15,7 @@ import type { KeyValueStorage } from './storage/KeyValueStorage';
 import type { VerificationService } from './verification/VerificationService';
 
 /** The services that reach the server. Demo mode replaces every one of them. */
-export interface BackendServices {
+export interface BackendServices extends MediaBackendServices {
   audit: AuditService;
   commands: CommandClient;
   database: Database;
@@ -26,8 +28,8 @@ export interface PersistentServices {
   storage: KeyValueStorage;
 }
 
-/** The phone's capabilities that keep no data. */
-export interface DeviceServices {
+/** The phone's capabilities. Demo mode shares them, with directories of its own. */
+export interface DeviceServices extends FileServices {
   clock: Clock;
   connectivity: Connectivity;
   haptics: Haptics;

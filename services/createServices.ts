@@ -3,6 +3,7 @@ import { getRandomBytes } from 'expo-crypto';
 import { systemClock } from './device/Clock';
 import { netInfoConnectivity } from './device/Connectivity';
 import { expoHaptics } from './device/Haptics';
+import { expoFileServices } from './files/expoFileServices';
 import type { FirebaseConnection } from './firebase/connectFirebase';
 import { createFirebaseServices } from './firebase/createFirebaseServices';
 import { ExpoPushService } from './push/ExpoPushService';
@@ -13,6 +14,7 @@ import { expoSpeech } from './speech/expoSpeech';
 export function createServices(connection: FirebaseConnection): AppServices {
   return {
     ...createFirebaseServices(connection),
+    ...expoFileServices,
     clock: systemClock,
     connectivity: netInfoConnectivity,
     haptics: expoHaptics,

@@ -10,6 +10,7 @@ import { sampleLearners } from './users';
 
 const { routineServices, componentReplacement, driveTrainRepairs } = sampleModules;
 const SATURDAY_INDEX = 5;
+const PUBLIC_HOLIDAYS = '01-01 03-21 04-27 05-01 06-16 08-09 09-24 12-16 12-25 12-26'.split(' ');
 const ENTRIES_PER_SIGN_OFF = 5;
 
 const JOBS = [
@@ -56,7 +57,9 @@ const LOGBOOK_OUTLINES: LogbookOutline[] = [
 function listWorkingDates(now: Date): CalendarDate[] {
   return Array.from({ length: SAMPLE_COHORT_AGE_DAYS }, (_, index) =>
     getDateBefore(now, index + 1),
-  ).filter((date) => getWeekdayIndex(date) < SATURDAY_INDEX);
+  ).filter(
+    (date) => getWeekdayIndex(date) < SATURDAY_INDEX && !PUBLIC_HOLIDAYS.includes(date.slice(5)),
+  );
 }
 
 function createEntryInput(learner: User, date: CalendarDate, jobIndex: number): LogEntryInput {

@@ -1,7 +1,7 @@
 import { getSampleEnrolmentId } from '@/demo/sampleData/enrolments';
 import { sampleModules } from '@/demo/sampleData/modules';
 import { sampleLearners, sampleUserByRole, secondSampleMentor } from '@/demo/sampleData/users';
-import { buildLogEntry } from '@/tests/support/builders/logbook';
+import { submitTestEntry } from '@/tests/support/builders/logbook';
 import { createTestServer } from '@/tests/support/testServer';
 
 const { learner, mentor } = sampleUserByRole;
@@ -12,10 +12,8 @@ beforeEach(async () => {
   server = await createTestServer();
 });
 
-async function submitEntry(overrides = {}) {
-  const entry = buildLogEntry(overrides);
-  await server.runCommand(learner, 'submitLogEntry', entry);
-  return entry;
+function submitEntry(overrides = {}) {
+  return submitTestEntry(server, overrides);
 }
 
 function rejectEntry(entry) {

@@ -6,6 +6,7 @@ import type { User } from '@/domain/people/types';
 import { BoundedCache } from '@/services/cache/BoundedCache';
 import { createQueryClient } from '@/services/cache/createQueryClient';
 import { persistQueries, type CachedQuery } from '@/services/cache/persistQueries';
+import { MediaSession } from '@/services/media/MediaSession';
 import type { Services } from '@/services/Services';
 import { DraftStore } from '@/services/storage/DraftStore';
 import { DEFAULT_USER_PREFERENCES, type UserPreferences } from '@/services/storage/preferences';
@@ -23,6 +24,7 @@ export class UserSession {
   readonly syncQueue: SyncQueue;
   readonly drafts: DraftStore;
   readonly preferences: PreferenceStore<UserPreferences>;
+  readonly media: MediaSession;
   private readonly cache: BoundedCache<CachedQuery>;
   private subscriptions: Unsubscribe[] = [];
 
@@ -37,13 +39,16 @@ export class UserSession {
     this.cache = new BoundedCache(storage, `cache/${user.id}/`);
     this.drafts = new DraftStore(storage, user.id);
     this.preferences = new PreferenceStore(storage, `users/${user.id}`, DEFAULT_USER_PREFERENCES);
+    this.media = new MediaSession(services, user.id, this.drafts, this.preferences);
     this.syncQueue = new SyncQueue({
       clock,
       random,
       storage,
       userId: user.id,
-      transport: createSyncTransport(services, (collections) =>
-        this.refreshCollections(collections),
+      transport: createSyncTransport(
+        services,
+        (collections) => this.refreshCollections(collections),
+        this.media,
       ),
       onSessionError: onError,
     });
@@ -56,6 +61,7 @@ export class UserSession {
     await session.syncQueue.start();
     session.subscriptions = [
       persistQueries(session.queryClient, session.cache),
+      session.media.start(session.syncQueue),
       services.connectivity.onChange(() => void session.synchronize()),
     ];
     return session;
@@ -83,6 +89,11 @@ export class UserSession {
   async closeAndClearCache(): Promise<void> {
     this.close();
     const { push, sharing } = this.services;
-    await Promise.all([this.cache.clear(), push.clearMessages(), sharing.deleteFiles()]);
+    await Promise.all([
+      this.cache.clear(),
+      this.media.clearCaches(),
+      push.clearMessages(),
+      sharing.deleteFiles(),
+    ]);
   }
 }

@@ -1,4 +1,5 @@
 import { createDemoPersistentServices } from '@/demo/createDemoServices';
+import { createFakeFileServices } from '@/dev/fakes/createFakeFileServices';
 import { FakeNetwork } from '@/dev/fakes/FakeNetwork';
 import { systemClock } from '@/services/device/Clock';
 import { DEFAULT_USER_PREFERENCES } from '@/services/storage/preferences';
@@ -10,6 +11,7 @@ import { testRandom } from './testServer';
 export function createTestDevice() {
   return {
     ...createDemoPersistentServices(),
+    ...createFakeFileServices(),
     clock: systemClock,
     connectivity: new FakeNetwork(),
     haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn() },

@@ -69,7 +69,7 @@ export const scenarios: Scenario[] = [
         moduleId: null,
         mentorId: mentor.id,
       });
-      await app.setNetwork('online');
+      await app.setNetwork('healthy');
       await app.waitForText(app.t('common.syncStatus.failed'));
       await app.capture('failed');
       await app.tap(app.t('common.discard'));

@@ -16,7 +16,7 @@ export const scenarios: Scenario[] = [
       await app.capture('apprentices');
       await app.tap(sampleUserByRole.learner.fullName);
       await app.capture('apprentice');
-      await app.tap(app.t('logbook.statuses.approved'));
+      await app.tap('Wheel bearings');
       await app.capture('entry');
     },
   },
