@@ -1,5 +1,3 @@
-const path = require('node:path');
-
 const APPLICATION_ID = 'za.co.khono.app';
 
 const CAMERA_PERMISSION =
@@ -7,11 +5,6 @@ const CAMERA_PERMISSION =
 const MICROPHONE_PERMISSION = 'Khono records sound with the videos that you capture as evidence.';
 const PHOTOS_PERMISSION =
   'Khono opens your photos so that you can choose evidence and documents to upload.';
-
-// Absolute, because the dev workspace uses this configuration from its own directory.
-function getAssetPath(fileName) {
-  return path.join(__dirname, 'assets', fileName);
-}
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -22,7 +15,7 @@ module.exports = {
   platforms: ['android', 'ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  icon: getAssetPath('icon.png'),
+  icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
@@ -32,7 +25,7 @@ module.exports = {
     // Google's backup would copy training records out of South Africa.
     allowBackup: false,
     adaptiveIcon: {
-      foregroundImage: getAssetPath('adaptive-icon.png'),
+      foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: '#FF8A37',
     },
   },
@@ -57,11 +50,11 @@ module.exports = {
       },
     ],
     ['expo-localization', { supportedLocales: ['en', 'zu', 'af'] }],
-    ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: '#C2410C' }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#C2410C' }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
-      { image: getAssetPath('splash-icon.png'), imageWidth: 160, backgroundColor: '#FF8A37' },
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: '#FF8A37' },
     ],
   ],
   experiments: { reactCompiler: true },

@@ -76,7 +76,13 @@ module.exports = defineConfig([
   {
     files: ['**/*.js'],
     languageOptions: {
-      globals: { __dirname: 'readonly', __filename: 'readonly', jest: 'readonly' },
+      globals: {
+        __dirname: 'readonly',
+        __filename: 'readonly',
+        jest: 'readonly',
+        afterAll: 'readonly',
+        beforeEach: 'readonly',
+      },
     },
   },
   restrictImports('index.ts', APP_DIRECTORIES, [FIREBASE_IMPORT]),

@@ -51,7 +51,10 @@ function createNativeProject(platform, preset) {
       `/node_modules/(?!(${ES_MODULE_PACKAGES}|${FIREBASE_PACKAGES}|${REACT_NATIVE_PACKAGES})/)`,
     ],
     setupFiles: preset.setupFiles,
-    setupFilesAfterEnv: ['<rootDir>/tests/config/setUpNativeMocks.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/config/setUpNativeMocks.js',
+      '<rootDir>/tests/config/setUpAsyncWork.js',
+    ],
   };
 }
 

@@ -24,6 +24,7 @@ export function launchBrowser(): Promise<Browser> {
     args: [
       '--disable-gpu',
       '--no-proxy-server',
+      '--use-fake-device-for-media-stream',
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`,
     ],
   });

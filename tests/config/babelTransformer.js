@@ -2,6 +2,9 @@ const { hash } = require('node:crypto');
 const { readFileSync } = require('node:fs');
 const path = require('node:path');
 
+// Babel inlines this into Expo's runtime, which then leaves Node's global fetch in place.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
 const configurationKey = [
   require('expo/package.json').version,
   require('react-native-paper/package.json').version,

@@ -1,5 +1,3 @@
-const { configure } = require('@testing-library/react-native');
-
 require('@shopify/flash-list/jestSetup');
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -18,5 +16,3 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
-
-configure({ asyncUtilTimeout: 20_000 });

@@ -1,7 +1,7 @@
 const NodeXMLHttpRequest = require('xhr2');
 
-// Keeps Node's fetch: Expo would replace it with a native module, which Jest mocks.
-process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+// Expo's fetch is a native module, so Node's sends the requests.
+jest.mock('expo/fetch', () => ({ fetch: globalThis.fetch }));
 
 // Firestore's React Native build sends its requests through XMLHttpRequest.
 globalThis.XMLHttpRequest = class extends NodeXMLHttpRequest {
