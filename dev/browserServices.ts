@@ -7,6 +7,8 @@ import type { FirebaseConnection, FirebaseSettings } from '@/services/firebase/c
 import type { AppServices } from '@/services/Services';
 
 import { FakePushService } from './fakes/FakePushService';
+import { browserSharingService } from './standIns/browserSharingService';
+import { createBrowserFileServices } from './standIns/createBrowserFileServices';
 
 /** Replaces connectFirebase, whose keychain persistence exists only on a phone. */
 export function connectFirebaseInBrowser({
@@ -26,5 +28,9 @@ export function connectFirebaseInBrowser({
 
 /** Returns stand-ins for the services whose native modules throw in a browser. */
 export function createBrowserStandIns(): Partial<AppServices> {
-  return { push: new FakePushService() };
+  return {
+    ...createBrowserFileServices(),
+    push: new FakePushService(),
+    sharing: browserSharingService,
+  };
 }
