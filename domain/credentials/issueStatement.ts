@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { buildProgrammeModulesQuery } from '@/domain/authoring/queries';
 import { defineCommand } from '@/domain/commands/defineCommand';
 import type { CommandContext } from '@/domain/commands/types';
 import { AppError } from '@/domain/common/errors';
@@ -9,7 +10,6 @@ import { requireDocument } from '@/domain/database/reader';
 import { setDocument } from '@/domain/database/writes';
 import { getTrainingRecordFields } from '@/domain/progress/summaries';
 import { assertNotOwnRecord } from '@/domain/results/assertNotOwnRecord';
-import { buildProgrammeModulesQuery } from '@/domain/results/queries';
 import { buildLearnerStatementsQuery } from './queries';
 import {
   assertNotRevoked,

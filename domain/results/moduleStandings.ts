@@ -13,6 +13,7 @@ export interface ModuleStanding {
   competentTaskCount: number;
   evidenceCount: number;
   unassessedEvidenceCount: number;
+  approvedMinutes: number;
 }
 
 /** A draft or archived module counts only for a learner who already has a result in it. */
@@ -43,6 +44,7 @@ export function getModuleStanding(module: Module, summary: ProgressSummary): Mod
     competentTaskCount: competentTasks.length,
     evidenceCount: evidence.length,
     unassessedEvidenceCount: evidence.filter((item) => item.status === 'submitted').length,
+    approvedMinutes: summary.approvedMinutesByModuleId[module.id] ?? 0,
   };
 }
 

@@ -1,14 +1,21 @@
-import type { Query } from '@/domain/database/query';
+import { createSearchTerm } from '@/domain/common/search';
+import type { Filter, Query } from '@/domain/database/query';
+import type { EnrolmentStatus } from '@/domain/enrolments/types';
 import type { ModuleResult } from './types';
 
-type LearnerModule = Pick<ModuleResult, 'learnerId' | 'enrolmentId' | 'moduleId'>;
+export type LearnerModule = Pick<ModuleResult, 'learnerId' | 'enrolmentId' | 'moduleId'>;
 
-/** Includes drafts, so the rules refuse it to a learner. */
-export function buildProgrammeModulesQuery(programmeId: string): Query<'modules'> {
+/** By name. A null status and a blank searchText match every enrolment. */
+export function buildEnrolmentSearchQuery(
+  status: EnrolmentStatus | null,
+  searchText: string,
+): Query<'enrolments'> {
+  const filters: Filter<'enrolments'>[] = status ? [['status', '==', status]] : [];
+  const searchTerm = createSearchTerm(searchText);
   return {
-    collection: 'modules',
-    filters: [['programmeId', '==', programmeId]],
-    orderBy: [['order', 'asc']],
+    collection: 'enrolments',
+    filters: searchTerm ? [...filters, ['searchPrefixes', 'array-contains', searchTerm]] : filters,
+    orderBy: [['learnerName', 'asc']],
   };
 }
 
@@ -22,18 +29,5 @@ export function buildAttemptsQuery(learnerModule: LearnerModule): Query<'moduleR
       ['moduleId', '==', learnerModule.moduleId],
     ],
     orderBy: [['attemptNumber', 'desc']],
-  };
-}
-
-/** The latest version of each item, newest first. */
-export function buildModuleEvidenceQuery(enrolmentId: string, moduleId: string): Query<'evidence'> {
-  return {
-    collection: 'evidence',
-    filters: [
-      ['enrolmentId', '==', enrolmentId],
-      ['moduleId', '==', moduleId],
-      ['isLatestVersion', '==', true],
-    ],
-    orderBy: [['submittedAt', 'desc']],
   };
 }

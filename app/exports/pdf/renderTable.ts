@@ -24,7 +24,12 @@ export function renderLines(text: string, secondaryText?: string | null): Html {
     >`;
 }
 
+/** Renders nothing for a table without rows. */
 export function renderTable<Row>({ title, subject, columns, rows }: PdfTable<Row>): Html {
+  if (rows.length === 0) {
+    return html``;
+  }
+
   function renderCells(getContent: (column: PdfColumn<Row>) => HtmlContent): Html[] {
     return columns.map((column) => html`<td class="${column.align}">${getContent(column)}</td>`);
   }

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { QueryState } from '@/components/QueryState';
+import { RowGroup } from '@/components/RowGroup';
+import { Screen } from '@/components/Screen';
+import { SectionHeader } from '@/components/SectionHeader';
+import { useDocuments } from '@/contexts/data/useDocuments';
+import { buildCohortsQuery } from '@/domain/programmes/queries';
+import { CohortExports } from './CohortExports';
+import { exportAuditLog } from './csv/exportAuditLog';
+import { ExportButton } from './ExportButton';
+
+export function ExportsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const cohortsQuery = useDocuments(buildCohortsQuery());
+  return (
+    <Screen title={t('exports.title')} onRefresh={cohortsQuery.refetch}>
+      <SectionHeader title={t('exports.cohortSection')} />
+      <QueryState query={cohortsQuery} errorTitle={t('exports.loadError')}>
+        {(cohorts) => <CohortExports cohorts={cohorts} />}
+      </QueryState>
+      <SectionHeader title={t('exports.providerSection')} />
+      <RowGroup>
+        <ExportButton
+          variant="row"
+          label={t('exports.auditCsv.label')}
+          rowIcon="shield-check-outline"
+          rowSubtitle={t('exports.auditCsv.description')}
+          task={exportAuditLog}
+        />
+      </RowGroup>
+      <Banner tone="info" icon="lock-outline" message={t('exports.privacyNote')} />
+    </Screen>
+  );
+}
