@@ -1,4 +1,4 @@
-import type { Module } from '@/domain/learning/types';
+import { MODULE_KINDS, type Module } from '@/domain/learning/types';
 import type { ProgressSummary } from '@/domain/progress/types';
 import type { ResultSummary } from './types';
 
@@ -48,9 +48,9 @@ export function getModuleStanding(module: Module, summary: ProgressSummary): Mod
   };
 }
 
-/** Keeps the order of modules. */
+/** By module kind, and within a kind in the order of modules. */
 export function listModuleStandings(modules: Module[], summary: ProgressSummary): ModuleStanding[] {
-  return modules
+  return MODULE_KINDS.flatMap((kind) => modules.filter((module) => module.kind === kind))
     .filter((module) => isModuleAssessable(module, summary))
     .map((module) => getModuleStanding(module, summary));
 }

@@ -18,7 +18,7 @@ export interface ModulePhase {
   remainingModuleCount: number;
 }
 
-interface PhaseSources {
+export interface PhaseSources {
   programme: Pick<Programme, 'wilHoursRequired'>;
   standings: ModuleStanding[];
   summary: ProgressSummary;

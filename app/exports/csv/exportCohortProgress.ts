@@ -2,7 +2,6 @@ import { calculateAttendance } from '@/domain/attendance/calculateAttendance';
 import { splitIntoBatches } from '@/domain/common/arrays';
 import { getCalendarDate, MINUTES_PER_HOUR, type CalendarDate } from '@/domain/common/time';
 import { requireDocument } from '@/domain/database/reader';
-import { listDocumentRequirements } from '@/domain/documents/documentStatus';
 import {
   buildCohortSummariesQuery,
   buildIdentitiesQuery,
@@ -12,6 +11,7 @@ import { calculateCompletion } from '@/domain/learning/completion';
 import type { Provider } from '@/domain/people/types';
 import type { Cohort, Programme } from '@/domain/programmes/types';
 import type { ProgressSummary } from '@/domain/progress/types';
+import { listUnverifiedDocumentNames } from '@/domain/results/checklist';
 import { calculateCreditsEarned } from '@/domain/results/credits';
 import type { ShareableFile } from '@/services/sharing/SharingService';
 import type { ExportContext } from '../ExportTask';
@@ -41,13 +41,6 @@ function createColumns(
     return formatPercent(percent);
   }
 
-  function listUnverifiedDocuments(row: ProgressRow): string {
-    return listDocumentRequirements(row, provider.requiredDocumentTypes, today)
-      .filter((requirement) => requirement.status !== 'verified')
-      .map((requirement) => requirement.typeName)
-      .join(' | ');
-  }
-
   return [
     ['Learner', (row) => row.learnerName],
     ['ID or passport number', (row) => row.identityNumber],
@@ -69,7 +62,10 @@ function createColumns(
     ['Hours required', () => programme.wilHoursRequired],
     ['Minutes approved', (row) => row.approvedMinutes],
     ['Minutes pending', (row) => row.pendingMinutes],
-    ['Documents not verified', listUnverifiedDocuments],
+    [
+      'Documents not verified',
+      (row) => listUnverifiedDocumentNames(row, provider, today).join(' | '),
+    ],
     ['Enrolment reference', (row) => row.enrolmentId],
   ];
 }

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useController, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation, type RouteProps } from '@/app/navigation/useAppNavigation';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ChoiceCards } from '@/components/ChoiceCards';
+import { FieldMessage } from '@/components/form/FieldMessage';
+import { TextField } from '@/components/form/TextField';
+import { useZodForm } from '@/components/form/useZodForm';
+import { QueryState } from '@/components/QueryState';
+import { Screen } from '@/components/Screen';
+import { useCommand } from '@/contexts/data/useCommand';
+import { useSnackbar } from '@/contexts/SnackbarContext';
+import { useDiscardConfirmation } from '@/contexts/useDiscardConfirmation';
+import { moduleResultSchema } from '@/domain/results/schemas';
+import { OUTCOMES } from '@/domain/results/types';
+import { ModuleStandingHeader } from './ModuleStandingHeader';
+import { OUTCOME_APPEARANCES } from './OutcomeChip';
+import { useModuleStanding } from './useLearnerResults';
+
+export function ResultFormScreen({ route }: RouteProps<'ResultForm'>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { showMessage } = useSnackbar();
+  const standingQuery = useModuleStanding(route.params.enrolmentId, route.params.moduleId);
+  const { control, handleSubmit } = useZodForm(moduleResultSchema, {
+    ...route.params,
+    comment: '',
+  });
+  const outcome = useController({ control, name: 'outcome' });
+  const { allowLeaving } = useDiscardConfirmation(useFormState({ control }).isDirty);
+  const { execute, isPending } = useCommand('recordModuleResult', {
+    errorTitle: t('results.form.saveError'),
+    onSuccess() {
+      showMessage(t('results.form.saved'));
+      allowLeaving();
+      navigation.goBack();
+    },
+  });
+  const isNotYetCompetent = outcome.field.value === 'not_yet_competent';
+  const latestResult = standingQuery.data?.standing.result;
+
+  return (
+    <Screen
+      title={t('results.record')}
+      footer={
+        <Button
+          label={t('results.form.save')}
+          isLoading={isPending}
+          onPress={handleSubmit((input) => execute(input))}
+        />
+      }
+    >
+      <QueryState query={standingQuery} errorTitle={t('results.loadError')} skeletonRowCount={2}>
+        {({ summary, standing }) => (
+          <ModuleStandingHeader learnerName={summary.learnerName} standing={standing} />
+        )}
+      </QueryState>
+      <ChoiceCards
+        options={OUTCOMES.map((value) => ({
+          ...OUTCOME_APPEARANCES[value],
+          value,
+          label: t(`results.outcomes.${value}`),
+        }))}
+        value={outcome.field.value}
+        onChange={outcome.field.onChange}
+      />
+      <FieldMessage errorMessage={outcome.fieldState.error?.message} />
+      {isNotYetCompetent && latestResult?.outcome === 'competent' && (
+        <Banner
+          tone="warning"
+          message={t('results.form.creditsRemoved', { count: latestResult.credits })}
+        />
+      )}
+      <TextField
+        control={control}
+        name="comment"
+        label={t(isNotYetCompetent ? 'results.form.requiredComment' : 'results.form.comment')}
+        multiline
+      />
+    </Screen>
+  );
+}
