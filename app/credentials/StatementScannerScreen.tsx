@@ -72,7 +72,7 @@ export function StatementScannerScreen(): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="go"
-        onSubmitEditing={handleSubmit(openVerification)}
+        onSubmitEditing={() => handleSubmit(openVerification)()}
       />
     </Screen>
   );

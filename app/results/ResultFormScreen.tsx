@@ -26,9 +26,10 @@ export function ResultFormScreen({ route }: RouteProps<'ResultForm'>): ReactElem
   const standingQuery = useModuleStanding(route.params.enrolmentId, route.params.moduleId);
   const { control, handleSubmit } = useZodForm(moduleResultSchema, {
     ...route.params,
+    outcome: undefined,
     comment: '',
   });
-  const outcome = useController({ control, name: 'outcome' });
+  const outcome = useController({ control, name: 'outcome', rules: { deps: 'comment' } });
   const { allowLeaving } = useDiscardConfirmation(useFormState({ control }).isDirty);
   const { execute, isPending } = useCommand('recordModuleResult', {
     errorTitle: t('results.form.saveError'),
