@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebouncedValue } from '@/app/admin/useDebouncedValue';
 import { useAppNavigation } from '@/app/navigation/useAppNavigation';
 import type { EmptyStateProps } from '@/components/EmptyState';
 import { ListScreen } from '@/components/ListScreen';
@@ -13,7 +14,9 @@ export function StatementsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [searchText, setSearchText] = useState('');
-  const statementsQuery = usePagedDocuments(buildStatementSearchQuery(searchText));
+  const statementsQuery = usePagedDocuments(
+    buildStatementSearchQuery(useDebouncedValue(searchText)),
+  );
   const empty: EmptyStateProps = searchText
     ? {
         icon: 'magnify',

@@ -37,8 +37,15 @@ export function useExport(): ExportState {
       }
       setProgress(nextProgress);
     }
-    const { reader } = session;
-    const file = await task({ user, reader, sharing, now: clock.getNow(), isDemo, reportProgress });
+    const file = await task({
+      user,
+      reader: session.reader,
+      mediaCache: session.media.cache,
+      sharing,
+      now: clock.getNow(),
+      isDemo,
+      reportProgress,
+    });
     reportProgress(null);
     await sharing.openShareSheet(file);
   }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebouncedValue } from '@/app/admin/useDebouncedValue';
 import { EnrolmentStatusChip } from '@/app/enrolments/EnrolmentStatusChip';
 import { useAppNavigation } from '@/app/navigation/useAppNavigation';
 import { Avatar } from '@/components/Avatar';
@@ -19,7 +20,9 @@ export function AssessorLearnersScreen(): ReactElement {
   const navigation = useAppNavigation();
   const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useState<EnrolmentStatus | null>('active');
-  const enrolmentsQuery = usePagedDocuments(buildEnrolmentSearchQuery(status, searchText));
+  const enrolmentsQuery = usePagedDocuments(
+    buildEnrolmentSearchQuery(status, useDebouncedValue(searchText)),
+  );
   const programmes = useDocuments(buildProgrammesQuery()).data;
 
   function renderRow(enrolment: Enrolment): ReactElement {

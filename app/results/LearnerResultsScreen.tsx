@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatementRow } from '@/app/credentials/StatementRow';
+import { PortfolioExportButton } from '@/app/exports/PortfolioExportButton';
 import { useAppNavigation, type RouteProps } from '@/app/navigation/useAppNavigation';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -64,6 +65,9 @@ export function LearnerResultsScreen({ route }: RouteProps<'LearnerResults'>): R
   return (
     <ListScreen
       title={t('results.title')}
+      actions={
+        results && role !== 'learner' && <PortfolioExportButton enrolment={results.summary} />
+      }
       header={results && <Header results={results} />}
       footer={
         canIssueStatement && (
