@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/app/navigation/useAppNavigation';
 import { NotificationBell } from '@/app/notifications/NotificationBell';
+import { SchedulePrefetch } from '@/app/schedule/SchedulePrefetch';
 import { SessionRow } from '@/app/schedule/SessionRow';
-import { useSchedule } from '@/app/schedule/useSchedule';
 import { useSessionFormatters } from '@/app/schedule/useSessionFormatters';
 import { SyncStatusBanner } from '@/app/sync/SyncStatusBanner';
 import { Banner } from '@/components/Banner';
@@ -52,13 +52,12 @@ export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatSessionDay } = useSessionFormatters();
+  const { user } = useSession();
   const now = useNow();
   const today = getCalendarDate(now);
   const sessionsQuery = useFacilitatorSessions(today);
   const todayQuery = mapLoadable(sessionsQuery, (sessions) => selectTodaySessions(sessions, today));
   const isPrefetched = useRegisterPrefetch(sessionsQuery.data ?? []);
-  // Caches the Schedule tab, which mounts only when it is first opened.
-  useSchedule({ facilitatorId: useSession().user.id });
 
   return (
     <ListScreen
@@ -66,6 +65,7 @@ export function TodayScreen(): ReactElement {
       actions={<NotificationBell />}
       header={
         <>
+          <SchedulePrefetch owner={{ facilitatorId: user.id }} />
           <SyncStatusBanner />
           <TakeRegisterCard sessions={todayQuery.data ?? []} now={now} />
           {isPrefetched && !sessionsQuery.error && (

@@ -11,6 +11,7 @@ import { useNow } from '@/contexts/useNow';
 import { getClockTime, type Timestamp } from '@/domain/common/time';
 import type { Enrolment } from '@/domain/enrolments/types';
 import { buildNextSessionsQuery, NEXT_SESSION_COUNT } from '@/domain/schedule/queries';
+import { SchedulePrefetch } from './SchedulePrefetch';
 import { SessionTypeTile } from './SessionTypeTile';
 import { useSessionFormatters } from './useSessionFormatters';
 
@@ -22,9 +23,16 @@ function getHourStart(now: Date): Timestamp {
 
 /** Renders nothing for an enrolment that is not active, because its learner is on no roster. */
 export function NextSessionCard({ enrolment }: { enrolment: Enrolment }): ReactElement | null {
-  return enrolment.status === 'active' ? (
-    <CohortNextSessionCard cohortId={enrolment.cohortId} />
-  ) : null;
+  const { status, cohortId } = enrolment;
+  if (status !== 'active') {
+    return null;
+  }
+  return (
+    <>
+      <CohortNextSessionCard cohortId={cohortId} />
+      <SchedulePrefetch owner={{ cohortId }} />
+    </>
+  );
 }
 
 function CohortNextSessionCard({ cohortId }: { cohortId: string }): ReactElement {
