@@ -1,45 +1,29 @@
-import { addCalendarDays, getCalendarDate, getClockTime } from '@/domain/common/time';
+import { buildRosterQuery } from '@/domain/attendance/queries';
+import { selectRoster } from '@/domain/attendance/roster';
+import { addCalendarDays, getCalendarDate } from '@/domain/common/time';
 import { iteratePages } from '@/domain/database/reader';
-import type { NotificationDraft } from '@/domain/notifications/types';
+import { createSessionNotificationWrite } from '@/domain/schedule/notifications';
 import type { Session } from '@/domain/schedule/types';
 import { createMissingNotifications } from './createMissingNotifications';
 import { buildSessionsOnDateQuery } from './queries';
 import type { ProviderTaskContext } from './types';
 
-function createReminderDraft(
-  session: Session,
-  userId: string,
-  enrolmentId: string | null,
-): NotificationDraft {
-  const date = getCalendarDate(session.start);
-  return {
-    // With the date in the id, a session that moves to another day gets another reminder.
-    id: `reminder_${session.id}_${date}_${userId}`,
-    providerId: session.providerId,
-    userId,
-    kind: 'class_reminder',
-    refCollection: 'sessions',
-    refId: session.id,
-    enrolmentId,
-    title: session.title,
-    messageKey: 'notifications.class_tomorrow',
-    messageParams: { date, time: getClockTime(session.start), venue: session.venue },
-  };
-}
-
 async function sendSessionReminders(context: ProviderTaskContext, session: Session): Promise<void> {
-  const roster = await context.reader.listDocuments({
-    collection: 'enrolments',
-    filters: [
-      ['cohortId', '==', session.cohortId],
-      ['status', '==', 'active'],
-    ],
-  });
-  const drafts = [
-    createReminderDraft(session, session.facilitatorId, null),
-    ...roster.map((enrolment) => createReminderDraft(session, enrolment.learnerId, enrolment.id)),
+  const enrolments = await context.reader.listDocuments(buildRosterQuery(session.cohortId));
+  const recipients = [
+    { userId: session.facilitatorId, enrolmentId: null },
+    ...selectRoster(enrolments, session).map(({ id, learnerId }) => ({
+      userId: learnerId,
+      enrolmentId: id,
+    })),
   ];
-  await createMissingNotifications(context, drafts, {
+  const writes = recipients.map((recipient) => {
+    // With the date in the id, a session that moves to another day gets another reminder.
+    const id = `reminder_${session.id}_${getCalendarDate(session.start)}_${recipient.userId}`;
+    const messageKey = 'notifications.class_tomorrow';
+    return createSessionNotificationWrite(session, { ...recipient, id, messageKey }, context.now);
+  });
+  await createMissingNotifications(context, writes, {
     action: 'notifications.class_reminders_sent',
     entity: 'sessions',
     entityId: session.id,

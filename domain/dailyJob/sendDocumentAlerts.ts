@@ -1,13 +1,14 @@
 import { getAuditSubject } from '@/domain/audit/pendingEvents';
 import { addCalendarDays, getCalendarDate } from '@/domain/common/time';
 import { iteratePages } from '@/domain/database/reader';
+import { EXPIRY_WARNING_DAYS } from '@/domain/documents/documentStatus';
 import type { LearnerDocument } from '@/domain/documents/types';
+import { createNotificationWrite } from '@/domain/notifications/createNotificationWrite';
 import type { NotificationDraft } from '@/domain/notifications/types';
 import { createMissingNotifications } from './createMissingNotifications';
 import { buildExpiringDocumentsQuery } from './queries';
 import type { ProviderTaskContext } from './types';
 
-const ALERT_LEAD_DAYS = 14;
 /** An expired document is still alerted for this long, in case no earlier run saw it. */
 const CATCH_UP_DAYS = 7;
 
@@ -15,11 +16,9 @@ async function sendDocumentAlert(
   context: ProviderTaskContext,
   document: LearnerDocument,
 ): Promise<void> {
-  const summary = await context.reader.getDocument('progressSummaries', document.enrolmentId);
-  const verifiedCopy = summary?.documentsByTypeId[document.typeId]?.verifiedCopy;
-  const hasEnrolmentEnded =
-    summary?.enrolmentStatus === 'completed' || summary?.enrolmentStatus === 'withdrawn';
-  if (hasEnrolmentEnded || verifiedCopy?.documentId !== document.id || !document.expiresOn) return;
+  if (document.status !== 'verified' || document.superseded || !document.expiresOn) return;
+  const enrolment = await context.reader.getDocument('enrolments', document.enrolmentId);
+  if (enrolment?.status === 'completed' || enrolment?.status === 'withdrawn') return;
 
   const hasExpired = document.expiresOn < getCalendarDate(context.now);
   const draft: NotificationDraft = {
@@ -34,7 +33,7 @@ async function sendDocumentAlert(
     messageKey: hasExpired ? 'notifications.document_expired' : 'notifications.document_expiring',
     messageParams: { date: document.expiresOn },
   };
-  await createMissingNotifications(context, [draft], {
+  await createMissingNotifications(context, [createNotificationWrite(draft, context.now)], {
     action: 'notifications.expiry_alert_sent',
     entity: 'learnerDocuments',
     entityId: document.id,
@@ -47,7 +46,7 @@ export async function sendDocumentAlerts(context: ProviderTaskContext): Promise<
   const today = getCalendarDate(context.now);
   const query = buildExpiringDocumentsQuery(
     addCalendarDays(today, -CATCH_UP_DAYS),
-    addCalendarDays(today, ALERT_LEAD_DAYS),
+    addCalendarDays(today, EXPIRY_WARNING_DAYS),
   );
   for await (const documents of iteratePages(context.reader, query)) {
     for (const document of documents) {
