@@ -57,11 +57,11 @@ export function Button({
       onPress={onPress}
       style={[
         styles.button,
+        flex !== undefined && { flex, paddingHorizontal: spacing.small },
         variant === 'text' && styles.textButton,
         fill && { backgroundColor: colors[fill] },
         border && { borderWidth: 1, borderColor: colors[border] },
         isDisabled && styles.disabled,
-        { flex },
         style,
       ]}
     >
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.small,
-    paddingHorizontal: spacing.gap,
+    paddingHorizontal: 22,
     paddingVertical: spacing.tiny,
     borderRadius: radii.control,
   },

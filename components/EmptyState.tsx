@@ -46,5 +46,5 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingVertical: spacing.large },
-  action: { marginTop: 6, paddingHorizontal: 22 },
+  action: { marginTop: 6 },
 });

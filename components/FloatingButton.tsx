@@ -15,7 +15,6 @@ export function FloatingButton(action: Action): ReactElement {
 const styles = StyleSheet.create({
   button: {
     minHeight: FLOATING_BUTTON_HEIGHT,
-    paddingHorizontal: 22,
     borderRadius: radii.pill,
     boxShadow: shadows.primary,
   },

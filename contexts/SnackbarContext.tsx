@@ -13,8 +13,8 @@ import { useRequiredContext } from './useRequiredContext';
 
 const MESSAGE_DURATION_MS = 4000;
 const ERROR_DURATION_MS = 12_000;
-/** Keeps the tab bar and a screen's submit bar uncovered. */
-const BOTTOM_OFFSET = 84;
+/** Keeps the tab bar, the floating button and a screen's submit bar uncovered. */
+const BOTTOM_OFFSET = 148;
 
 interface ErrorNotice {
   /** Names the action that failed. */
