@@ -31,9 +31,15 @@ export function findFileType(contentType: string | undefined): FileType | undefi
   return FILE_TYPES.find((fileType) => fileType.contentType === contentType);
 }
 
+const EXTENSION_PATTERN = /\.(\w+)$/;
+
 /** Returns the extension in lower case without its dot; empty when fileName has none. */
 export function getFileExtension(fileName: string): string {
-  return /\.(\w+)$/.exec(fileName)?.[1]?.toLowerCase() ?? '';
+  return EXTENSION_PATTERN.exec(fileName)?.[1]?.toLowerCase() ?? '';
+}
+
+export function removeFileExtension(fileName: string): string {
+  return fileName.replace(EXTENSION_PATTERN, '');
 }
 
 export function findFileTypeByName(fileName: string): FileType | undefined {
@@ -48,4 +54,12 @@ export function getFileKind({ contentType }: { contentType: string }): FileKind 
     return 'video';
   }
   return contentType === 'application/pdf' ? 'pdf' : 'office';
+}
+
+export function isPhoto(file: { contentType: string }): boolean {
+  return getFileKind(file) === 'photo';
+}
+
+export function isPhotoOrVideo(file: { contentType: string }): boolean {
+  return isPhoto(file) || getFileKind(file) === 'video';
 }

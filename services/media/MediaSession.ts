@@ -3,7 +3,7 @@ import type { RandomSource } from '@/domain/common/random';
 import type { Unsubscribe } from '@/domain/common/types';
 import { isLocalFile, THUMBNAIL_NAME } from '@/domain/media/files';
 import type { MediaReference } from '@/domain/media/schemas';
-import type { AnyFile } from '@/domain/media/types';
+import type { AnyFile, FileLocation } from '@/domain/media/types';
 import type { Connectivity } from '@/services/device/Connectivity';
 import type { FileServices } from '@/services/files/FileServices';
 import type { DraftStore } from '@/services/storage/DraftStore';
@@ -19,6 +19,8 @@ import { recoverInterruptedPick } from './pickRecovery';
 
 const MAX_CACHE_BYTES = 150 * 1024 * 1024;
 const MAX_ATTACHMENT_CACHE_BYTES = 300 * 1024 * 1024;
+
+export type CacheName = 'cache' | 'attachmentCache';
 
 interface MediaSessionServices extends MediaBackendServices, FileServices {
   connectivity: Connectivity;
@@ -71,6 +73,13 @@ export class MediaSession {
 
   async clearCaches(): Promise<void> {
     await Promise.all([this.cache.clear(), this.attachmentCache.clear()]);
+  }
+
+  /** Resolves to a URI on the phone, after downloading a file that is only on the server. */
+  async getUri(location: FileLocation, cacheName: CacheName): Promise<string> {
+    return 'path' in location
+      ? this.localFiles.directory.getUri(location.path)
+      : this[cacheName].getUri(location);
   }
 
   /** Uploads outside the queue, on any network. A call after a failure continues where it stopped. */

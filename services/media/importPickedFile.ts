@@ -1,7 +1,12 @@
 import { AppError } from '@/domain/common/errors';
 import { createId, type RandomSource } from '@/domain/common/random';
 import { assertFileSize, createUnsupportedTypeError } from '@/domain/media/fileRules';
-import { findFileType, getFileKind, JPEG_CONTENT_TYPE } from '@/domain/media/fileTypes';
+import {
+  findFileType,
+  getFileKind,
+  JPEG_CONTENT_TYPE,
+  removeFileExtension,
+} from '@/domain/media/fileTypes';
 import type { LocalFile } from '@/domain/media/types';
 import type { FileDirectory, ImageEncoder, PickedFile } from '@/services/files/FileServices';
 
@@ -69,7 +74,7 @@ export async function importPickedFile(
     await directory.copyFile(thumbnailUri, thumbnailPath);
   }
 
-  const baseName = pickedFile.name.replace(/\.\w+$/, '').slice(0, MAX_BASE_NAME_LENGTH);
+  const baseName = removeFileExtension(pickedFile.name).slice(0, MAX_BASE_NAME_LENGTH);
   return {
     path,
     name: `${baseName}.${extension}`,

@@ -8,7 +8,7 @@ import type { SendContext, SyncItem, SyncTransport } from './types';
 export function createSyncTransport(
   { commands, database }: Pick<Services, 'commands' | 'database'>,
   refreshCollections: (collections: CollectionName[]) => Promise<void>,
-  mediaSession?: MediaSession,
+  mediaSession: MediaSession,
 ): SyncTransport {
   /** Resolves to the collections that the operation changed. */
   async function sendOperation(
@@ -23,7 +23,7 @@ export function createSyncTransport(
       }
       case 'upload': {
         const { name, input } = operation;
-        const response = await mediaSession!.sendUpload(operation, context, (media) =>
+        const response = await mediaSession.sendUpload(operation, context, (media) =>
           commands.execute({ commandId, name, input: { ...input, media } } as CommandRequest),
         );
         return response.changedCollections;
