@@ -1,6 +1,7 @@
+import { removeDuplicates } from '@/domain/common/arrays';
 import { addCalendarMonths, countDaysBetween, type CalendarDate } from '@/domain/common/time';
 import type { ProgressSummary } from '@/domain/progress/types';
-import type { DocumentSummary } from './types';
+import type { DocumentSummary, LearnerDocument } from './types';
 
 export const EXPIRY_WARNING_DAYS = 14;
 
@@ -71,4 +72,29 @@ export function listDocumentRequirements(
 /** True when the learner has neither a valid copy nor one that awaits review. */
 export function isUploadNeeded({ status }: Pick<DocumentState, 'status'>): boolean {
   return status !== 'verified' && status !== 'uploaded';
+}
+
+export function isRenewalDue({ isExpiringSoon, renewalStatus }: DocumentState): boolean {
+  return isExpiringSoon && renewalStatus !== 'uploaded';
+}
+
+/** Returns what the learner's next upload would be. */
+export function getUploadKind({ status }: DocumentState): 'first' | 'replacement' | 'renewal' {
+  if (status === 'outstanding') {
+    return 'first';
+  }
+  return status === 'verified' || status === 'expired' ? 'renewal' : 'replacement';
+}
+
+export function getCopyStatus(
+  { status, expiresOn }: LearnerDocument,
+  today: CalendarDate,
+): Exclude<DocumentStatus, 'outstanding'> {
+  return isExpired(expiresOn, today) ? 'expired' : status;
+}
+
+/** Returns the uploads of a type that are not superseded, newest first. */
+export function listCurrentDocumentIds(summary: DocumentSummary | undefined): string[] {
+  const documentIds = [summary?.latestDocumentId, summary?.verifiedCopy?.documentId];
+  return removeDuplicates(documentIds.filter((documentId) => documentId !== undefined));
 }

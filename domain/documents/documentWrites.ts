@@ -2,12 +2,8 @@ import { getAuditSubject } from '@/domain/audit/pendingEvents';
 import type { AuditEntry } from '@/domain/audit/types';
 import { setDocument, updateDocument, type Write } from '@/domain/database/writes';
 import type { ProgressSummary } from '@/domain/progress/types';
+import { listCurrentDocumentIds } from './documentStatus';
 import type { DocumentSummary, LearnerDocument } from './types';
-
-function listCurrentDocumentIds(summary: DocumentSummary | undefined): Set<string> {
-  const documentIds = [summary?.latestDocumentId, summary?.verifiedCopy?.documentId];
-  return new Set(documentIds.filter((documentId) => documentId !== undefined));
-}
 
 /** Stores the latest document of a type, updates the summary and supersedes what it replaces. */
 export function createDocumentWrites(
@@ -25,8 +21,8 @@ export function createDocumentWrites(
         : (previousSummary?.verifiedCopy ?? null),
   };
   const currentIds = listCurrentDocumentIds(summary);
-  const supersededIds = [...listCurrentDocumentIds(previousSummary)].filter(
-    (documentId) => !currentIds.has(documentId),
+  const supersededIds = listCurrentDocumentIds(previousSummary).filter(
+    (documentId) => !currentIds.includes(documentId),
   );
   return [
     setDocument('learnerDocuments', document),

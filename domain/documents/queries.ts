@@ -1,4 +1,3 @@
-import type { TrainingRecord } from '@/domain/common/types';
 import type { Query } from '@/domain/database/query';
 
 /** Includes archived types. A provider has at most MAX_DOCUMENT_TYPE_COUNT. */
@@ -18,21 +17,16 @@ export function buildDocumentQueueQuery(): Query<'learnerDocuments'> {
   };
 }
 
-/** At most two for each type: the verified copy and a newer upload. */
-export function buildCurrentDocumentsQuery({
-  enrolmentId,
-  learnerId,
-}: Pick<TrainingRecord, 'enrolmentId' | 'learnerId'>): Query<'learnerDocuments'> {
-  return {
-    collection: 'learnerDocuments',
-    filters: [
-      ['learnerId', '==', learnerId],
-      ['enrolmentId', '==', enrolmentId],
-      ['superseded', '==', false],
-    ],
-  };
-}
-
 export function buildDocumentsOfTypeQuery(typeId: string): Query<'learnerDocuments'> {
   return { collection: 'learnerDocuments', filters: [['typeId', '==', typeId]] };
+}
+
+export function buildActiveAdminsQuery(): Query<'users'> {
+  return {
+    collection: 'users',
+    filters: [
+      ['role', '==', 'admin'],
+      ['active', '==', true],
+    ],
+  };
 }

@@ -3,8 +3,8 @@ import type { CommandContext, CommandOutcome } from '@/domain/commands/types';
 import { AppError } from '@/domain/common/errors';
 import { getCalendarDate } from '@/domain/common/time';
 import { requireDocument, type DocumentReader } from '@/domain/database/reader';
-import { createNotificationWrite } from '@/domain/notifications/createNotificationWrite';
 import { createDocumentAuditEntry, createDocumentWrites } from './documentWrites';
+import { createRejectionAlertWrite } from './notifications';
 import { rejectionSchema, verificationSchema } from './schemas';
 import type { LearnerDocument } from './types';
 import { validateExpiry } from './validateExpiry';
@@ -74,21 +74,6 @@ export const rejectDocument = defineCommand({
       { status: 'rejected', expiresOn: null, note },
       context,
     );
-    const notificationWrite = createNotificationWrite(
-      {
-        id: `document_rejection_${documentId}`,
-        providerId: document.providerId,
-        userId: document.learnerId,
-        kind: 'document_alert',
-        refCollection: 'learnerDocuments',
-        refId: documentId,
-        enrolmentId: document.enrolmentId,
-        title: document.typeName,
-        messageKey: 'documents.rejected',
-        messageParams: {},
-      },
-      context.now,
-    );
-    return { writes: [...writes, notificationWrite], auditEntries };
+    return { writes: [...writes, createRejectionAlertWrite(document, context.now)], auditEntries };
   },
 });

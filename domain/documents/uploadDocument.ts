@@ -5,6 +5,7 @@ import { requireDocument } from '@/domain/database/reader';
 import { attachUploads } from '@/domain/media/attachUploads';
 import { getTrainingRecordFields } from '@/domain/progress/summaries';
 import { createDocumentAuditEntry, createDocumentWrites } from './documentWrites';
+import { createUploadAlertWrites } from './notifications';
 import { documentUploadSchema } from './schemas';
 import type { LearnerDocument } from './types';
 
@@ -52,7 +53,11 @@ export const uploadDocument = defineCommand({
       note: null,
     };
     return {
-      writes: [...attachment.writes, ...createDocumentWrites(document, summary)],
+      writes: [
+        ...attachment.writes,
+        ...createDocumentWrites(document, summary),
+        ...(await createUploadAlertWrites(document, reader, now)),
+      ],
       auditEntries: [createDocumentAuditEntry(document)],
     };
   },
