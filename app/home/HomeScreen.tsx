@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OutstandingDocumentsCard } from '@/app/documents/OutstandingDocumentsCard';
 import { NotificationBell } from '@/app/notifications/NotificationBell';
 import { NextSessionCard } from '@/app/schedule/NextSessionCard';
 import { SyncStatusBanner } from '@/app/sync/SyncStatusBanner';
@@ -32,6 +33,7 @@ function EnrolmentOverview({ enrolment }: { enrolment: Enrolment }): ReactElemen
         detail={enrolmentCount > 1 ? enrolment.programmeTitle : undefined}
       />
       <ProgressTiles enrolment={enrolment} />
+      <OutstandingDocumentsCard enrolment={enrolment} />
       <SectionHeader title={t('home.quickActions')} />
       <QuickActions />
     </>

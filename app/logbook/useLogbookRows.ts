@@ -18,7 +18,7 @@ export function useLogbookRows(enrolment: Enrolment): PagedLoadable<LogbookRow> 
   const rows = mergeLogbookRows(entriesQuery.data ?? [], useLocalLogEntries()).filter(
     (row) => row.enrolmentId === enrolment.id,
   );
-  const hasRows = entriesQuery.data || (entriesQuery.error && rows.length > 0);
+  const hasRows = entriesQuery.data || rows.length > 0;
   return { ...entriesQuery, data: hasRows ? rows : undefined };
 }
 

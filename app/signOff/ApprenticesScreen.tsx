@@ -26,12 +26,14 @@ export function ApprenticesScreen(): ReactElement {
         message: t('signOff.apprenticesEmptyMessage'),
       }}
       getKey={(mentorship) => mentorship.id}
-      renderRow={({ enrolmentId, learnerName, approvedMinutes }) => (
+      renderRow={({ enrolmentId, learnerId, learnerName, approvedMinutes }) => (
         <ListRow
           leading={<Avatar name={learnerName} />}
           title={learnerName}
           subtitle={t('signOff.signedByYou', { duration: formatDuration(approvedMinutes) })}
-          onPress={() => navigation.navigate('ApprenticeHours', { enrolmentId, learnerName })}
+          onPress={() =>
+            navigation.navigate('ApprenticeHours', { enrolmentId, learnerId, learnerName })
+          }
         />
       )}
     />

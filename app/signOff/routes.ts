@@ -10,7 +10,7 @@ export type SignOffParamList = {
   SignOffEntry: { entryId: string };
   SignOffHistory: undefined;
   Apprentices: undefined;
-  ApprenticeHours: { enrolmentId: string; learnerName: string };
+  ApprenticeHours: { enrolmentId: string; learnerId: string; learnerName: string };
 };
 
 export const signOffRoutes: RouteTable<SignOffParamList> = {

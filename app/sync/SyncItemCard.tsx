@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UploadStatus } from '@/app/media/UploadStatus';
 import { useAppNavigation, type AppNavigation } from '@/app/navigation/useAppNavigation';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -54,6 +55,7 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
   const { confirm } = useDialog();
   const { retryItem, discardItem } = useSyncActions();
   const { icon, openEditor } = PRESENTATION_BY_KIND[item.entityKind];
+  const { operation } = item;
   const kindName = t(`sync.entityKinds.${item.entityKind}`);
 
   async function confirmDiscard(): Promise<void> {
@@ -85,7 +87,11 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
           />
         }
       >
-        <SyncBadge status={item.status} />
+        {operation.type === 'upload' ? (
+          <UploadStatus item={{ ...item, operation }} />
+        ) : (
+          <SyncBadge status={item.status} />
+        )}
       </ListRow>
       {item.error && (
         <>
