@@ -1,1 +1,4 @@
-export const importCommands = {};
+import { importLearners } from './importLearners';
+import { importModules } from './importModules';
+
+export const importCommands = { importLearners, importModules };

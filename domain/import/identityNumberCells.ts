@@ -1,3 +1,4 @@
+import { IDENTITY_NUMBER_PATTERN } from '@/domain/people/schemas';
 import { createCellError } from './table';
 
 const SOUTH_AFRICAN_ID_LENGTH = 13;
@@ -31,7 +32,7 @@ export function parseIdentityNumberCell(cell: string): string {
   if (SCIENTIFIC_NOTATION_PATTERN.test(text)) {
     throw createCellError('rounded_identity_number', cell);
   }
-  if (!/^[a-z\d][a-z\d/-]{4,19}$/i.test(text)) {
+  if (!IDENTITY_NUMBER_PATTERN.test(text)) {
     throw createCellError('invalid_identity_number', cell);
   }
   return /^\d{10,12}$/.test(text) ? restoreLeadingZeros(text) : text;

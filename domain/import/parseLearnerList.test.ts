@@ -1,10 +1,10 @@
-import { buildSheets } from '@/tests/support/builders/import';
+import { createSheets } from '@/demo/sampleData/import';
 import { parseLearnerList } from './parseLearnerList';
 
 const HEADER = ['Name', 'Email', 'ID number', 'Start date'];
 
 function parseRow({ name = 'Zanele Dube', email = 'zanele@example.org', id = '', date = '' }) {
-  const { rows, errors } = parseLearnerList(buildSheets(HEADER, [name, email, id, date]));
+  const { rows, errors } = parseLearnerList(createSheets(HEADER, [name, email, id, date]));
   return { learner: rows[0]?.record, errorCode: errors[0]?.code };
 }
 
@@ -43,22 +43,22 @@ describe('columns', () => {
       ['Zanele', 'Dube', 'z@example.org'],
     ],
   ])('reads the headings %j', (header, row) => {
-    const { rows } = parseLearnerList(buildSheets(header, row));
+    const { rows } = parseLearnerList(createSheets(header, row));
     expect(rows[0]?.record).toMatchObject({ fullName: 'Zanele Dube', email: 'z@example.org' });
   });
 
   it('prefers "ID number" to an "ID" column of row numbers', () => {
-    const sheets = buildSheets(['ID', ...HEADER], ['1', 'Zanele', 'z@example.org', 'A01234567']);
+    const sheets = createSheets(['ID', ...HEADER], ['1', 'Zanele', 'z@example.org', 'A01234567']);
     expect(parseLearnerList(sheets).rows[0]?.record.identityNumber).toBe('A01234567');
   });
 
   it('reports the headings that it does not read', () => {
-    const sheets = buildSheets(['Name', 'Email', 'Cell'], ['Zanele', 'z@example.org', '082']);
+    const sheets = createSheets(['Name', 'Email', 'Cell'], ['Zanele', 'z@example.org', '082']);
     expect(parseLearnerList(sheets).ignoredHeadings).toEqual(['Cell']);
   });
 
   it('finds the list on a later sheet', () => {
-    const sheets = [...buildSheets(['Notes']), ...buildSheets(HEADER, ...buildLearnerRows(2))];
+    const sheets = [...createSheets(['Notes']), ...createSheets(HEADER, ...buildLearnerRows(2))];
     expect(parseLearnerList(sheets).rows).toHaveLength(2);
   });
 
@@ -74,13 +74,15 @@ describe('columns', () => {
     ['import.no_rows', [HEADER]],
     ['import.too_many_rows', [HEADER, ...buildLearnerRows(5001)]],
   ])('refuses a file with %s', (code, rows) => {
-    expect(() => parseLearnerList(buildSheets(...rows))).toThrow(expect.objectContaining({ code }));
+    expect(() => parseLearnerList(createSheets(...rows))).toThrow(
+      expect.objectContaining({ code }),
+    );
   });
 });
 
 describe('rows', () => {
   it('accepts exactly 5,000 rows', () => {
-    expect(parseLearnerList(buildSheets(HEADER, ...buildLearnerRows(5000))).rows).toHaveLength(
+    expect(parseLearnerList(createSheets(HEADER, ...buildLearnerRows(5000))).rows).toHaveLength(
       5000,
     );
   });
@@ -96,7 +98,7 @@ describe('rows', () => {
   });
 
   it('names the first row of a repeated email address', () => {
-    const sheets = buildSheets(HEADER, ['Zanele', 'z@example.org'], ['Zola', 'Z@example.org']);
+    const sheets = createSheets(HEADER, ['Zanele', 'z@example.org'], ['Zola', 'Z@example.org']);
     expect(parseLearnerList(sheets).errors).toEqual([
       { rowNumber: 3, code: 'import.duplicate_email', params: { firstRowNumber: 2 } },
     ]);
@@ -154,7 +156,7 @@ describe('start dates', () => {
   });
 
   it('refuses an ambiguous date when another date in the file has the month first', () => {
-    const sheets = buildSheets(
+    const sheets = createSheets(
       HEADER,
       ['Zanele', 'zanele@example.org', '', '03/04/2027'],
       ['Zola', 'zola@example.org', '', '03/25/2027'],

@@ -1,16 +1,9 @@
 import { emailSchema, nameSchema } from '@/domain/common/schemas';
-import type { CalendarDate } from '@/domain/common/time';
 import { isMonthFirstDate, parseDateCell } from './dateCells';
 import { parseIdentityNumberCell } from './identityNumberCells';
+import type { ImportedLearner } from './schemas';
 import { createCellError, createUniquenessCheck, findTable, parseRows } from './table';
 import type { ParsedList, Sheet } from './types';
-
-export interface ImportedLearner {
-  fullName: string;
-  email: string;
-  identityNumber: string | null;
-  startDate: CalendarDate | null;
-}
 
 const HEADINGS = {
   fullName:

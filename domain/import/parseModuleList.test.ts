@@ -1,11 +1,11 @@
-import { buildSheets } from '@/tests/support/builders/import';
+import { createSheets } from '@/demo/sampleData/import';
 import { parseModuleList } from './parseModuleList';
 
 const HEADER = ['Module code', 'Title', 'Credits', 'Type'];
 
 it('reads a module', () => {
   const { rows } = parseModuleList(
-    buildSheets(HEADER, ['B1', 'Brakes', '12,00', 'Practical skills']),
+    createSheets(HEADER, ['B1', 'Brakes', '12,00', 'Practical skills']),
   );
   expect(rows[0]?.record).toEqual({
     moduleCode: 'B1',
@@ -16,7 +16,7 @@ it('reads a module', () => {
 });
 
 it('takes a missing kind from the module code', () => {
-  const { rows } = parseModuleList(buildSheets(HEADER, ['671101-000-WM-03', 'Wiring', '8']));
+  const { rows } = parseModuleList(createSheets(HEADER, ['671101-000-WM-03', 'Wiring', '8']));
   expect(rows[0]?.record.kind).toBe('workplace');
 });
 
@@ -28,6 +28,6 @@ it.each([
   [['B1', 'Brakes', '8'], 'import.invalid_kind'],
   [['km-01', 'Brakes', '8'], 'import.duplicate_code'],
 ])('reports the row %j as %s', (row, code) => {
-  const { errors } = parseModuleList(buildSheets(HEADER, ['KM-01', 'Safety', '4'], row));
+  const { errors } = parseModuleList(createSheets(HEADER, ['KM-01', 'Safety', '4'], row));
   expect(errors).toMatchObject([{ rowNumber: 3, code }]);
 });

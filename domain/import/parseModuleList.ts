@@ -1,9 +1,8 @@
 import { nameSchema } from '@/domain/common/schemas';
-import { MODULE_KINDS, type Module, type ModuleKind } from '@/domain/learning/types';
+import { MODULE_KINDS, type ModuleKind } from '@/domain/learning/types';
+import type { ImportedModule } from './schemas';
 import { createCellError, createUniquenessCheck, findTable, parseRows } from './table';
 import type { ParsedList, Sheet } from './types';
-
-export type ImportedModule = Pick<Module, 'moduleCode' | 'title' | 'kind' | 'credits'>;
 
 const HEADINGS = {
   moduleCode: /^((module|curriculum)?(code|kode)|module(number|no)|ikhodi)$/,

@@ -1,6 +1,7 @@
 import { AppError } from '@/domain/common/errors';
 import { normalizeSearchText } from '@/domain/common/search';
 import { assertImportRowCount, MAX_PREAMBLE_ROW_COUNT } from './limits';
+import { mapRows } from './mapRows';
 import type { NumberedRecord, ParsedList, Sheet, SheetRow } from './types';
 
 export interface TableFormat<Column extends string> {
@@ -143,21 +144,15 @@ export function createUniquenessCheck(
   };
 }
 
-/** Applies parseRow to every row. An AppError that it throws becomes that row's error. */
 export function parseRows<Column extends string, Fields>(
-  table: Table<Column>,
+  { rows, ignoredHeadings }: Table<Column>,
   parseRow: (cells: Record<Column, string>, rowNumber: number) => Fields,
 ): ParsedList<Fields> {
-  const list: ParsedList<Fields> = { rows: [], errors: [], ignoredHeadings: table.ignoredHeadings };
-  for (const { rowNumber, record } of table.rows) {
-    try {
-      list.rows.push({ rowNumber, record: parseRow(record, rowNumber) });
-    } catch (error) {
-      if (!(error instanceof AppError)) {
-        throw error;
-      }
-      list.errors.push({ rowNumber, code: error.code, params: error.params });
-    }
-  }
-  return list;
+  return {
+    ...mapRows(rows, ({ rowNumber, record }) => ({
+      rowNumber,
+      record: parseRow(record, rowNumber),
+    })),
+    ignoredHeadings,
+  };
 }

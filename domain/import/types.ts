@@ -26,3 +26,21 @@ export interface ParsedList<Fields> {
   /** Headings of the columns that the import does not read. */
   ignoredHeadings: string[];
 }
+
+/** `enrol` is for a learner who already has an account; `skip` for a row that is already imported. */
+export type RowAction = 'create' | 'enrol' | 'skip';
+
+export interface PreviewRow<Fields> extends NumberedRecord<Fields> {
+  action: RowAction;
+}
+
+export interface ImportPreview<Fields> extends ParsedList<Fields> {
+  rows: PreviewRow<Fields>[];
+}
+
+export interface BatchResult {
+  importedCount: number;
+  skippedCount: number;
+  /** Rows that the preview accepted and that a later change has made invalid. */
+  errors: RowError[];
+}

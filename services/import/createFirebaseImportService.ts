@@ -1,0 +1,15 @@
+import { callFunction } from '@/services/firebase/callFunction';
+import type { FirebaseConnection } from '@/services/firebase/connectFirebase';
+import type { ImportService } from './ImportService';
+
+/** Allows for sending the largest file on a slow connection. */
+const PREVIEW_TIMEOUT_MS = 120_000;
+
+export function createFirebaseImportService(connection: FirebaseConnection): ImportService {
+  return {
+    previewLearners: (file, intake) =>
+      callFunction(connection, 'previewLearnerImport', { file, intake }, PREVIEW_TIMEOUT_MS),
+    previewModules: (file, programmeId) =>
+      callFunction(connection, 'previewModuleImport', { file, programmeId }, PREVIEW_TIMEOUT_MS),
+  };
+}
