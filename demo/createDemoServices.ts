@@ -6,6 +6,7 @@ import type { BackendServices, PersistentServices } from '@/services/Services';
 import { createDemoDatabase } from './backend/createDemoDatabase';
 import { createDemoMediaServices } from './backend/createDemoMediaServices';
 import type { MemoryServer } from './backend/MemoryServer';
+import { createDemoImportService } from './createDemoImportService';
 import { createDemoVerificationService } from './createDemoVerificationService';
 import { MemoryPushService } from './MemoryPushService';
 import { MemoryStorage } from './MemoryStorage';
@@ -27,6 +28,7 @@ export function createDemoBackendServices(
       execute: (request) => server.executeCommand(getActorId(), request, clock.getNow()),
     },
     database: createDemoDatabase(server, clock),
+    imports: createDemoImportService(server.database),
     verification: createDemoVerificationService(server.database),
   };
 }

@@ -7,6 +7,7 @@ import type { Clock } from './device/Clock';
 import type { Connectivity } from './device/Connectivity';
 import type { Haptics } from './device/Haptics';
 import type { FileServices } from './files/FileServices';
+import type { ImportService } from './import/ImportService';
 import type { MediaBackendServices } from './media/MediaStore';
 import type { PushService } from './push/PushService';
 import type { SharingService } from './sharing/SharingService';
@@ -19,6 +20,7 @@ export interface BackendServices extends MediaBackendServices {
   audit: AuditService;
   commands: CommandClient;
   database: Database;
+  imports: ImportService;
   verification: VerificationService;
 }
 

@@ -10,7 +10,6 @@ import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Row';
-import { SyncBadge } from '@/components/SyncBadge';
 import { useErrorMessage } from '@/components/useErrorMessage';
 import { useFormatters } from '@/components/useFormatters';
 import { useSyncActions } from '@/contexts/data/useSyncQueue';
@@ -55,7 +54,6 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
   const { confirm } = useDialog();
   const { retryItem, discardItem } = useSyncActions();
   const { icon, openEditor } = PRESENTATION_BY_KIND[item.entityKind];
-  const { operation } = item;
   const kindName = t(`sync.entityKinds.${item.entityKind}`);
 
   async function confirmDiscard(): Promise<void> {
@@ -87,11 +85,7 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
           />
         }
       >
-        {operation.type === 'upload' ? (
-          <UploadStatus item={{ ...item, operation }} />
-        ) : (
-          <SyncBadge status={item.status} />
-        )}
+        <UploadStatus item={item} />
       </ListRow>
       {item.error && (
         <>

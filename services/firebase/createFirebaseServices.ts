@@ -1,5 +1,6 @@
 import { createFirebaseAuthService } from '@/services/auth/createFirebaseAuthService';
 import { FirestoreDatabase } from '@/services/database/FirestoreDatabase';
+import { createFirebaseImportService } from '@/services/import/createFirebaseImportService';
 import { createHttpMediaServices } from '@/services/media/createHttpMediaServices';
 import type { AppServices, BackendServices } from '@/services/Services';
 import { createFirebaseVerificationService } from '@/services/verification/createFirebaseVerificationService';
@@ -24,6 +25,7 @@ export function createFirebaseServices(
     auth: createFirebaseAuthService(connection),
     commands: { execute: (request) => callFunction(connection, 'executeCommand', request) },
     database: new FirestoreDatabase(connection),
+    imports: createFirebaseImportService(connection),
     verification: createFirebaseVerificationService(connection),
   };
 }
