@@ -5,6 +5,8 @@ export { appendPendingAuditEvents } from './audit/appendPendingAuditEvents';
 export { verifyAuditChain } from './audit/verifyAuditChain';
 export { executeCommand } from './commands/executeCommand';
 export { handleDailyJob, scheduleDailyJob } from './dailyJob/triggers';
+export { previewLearnerImport, previewModuleImport } from './import/previewImport';
+export { media } from './media/media';
 export {
   handleLessonProgressWrite,
   handleNotificationUpdate,
