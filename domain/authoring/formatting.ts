@@ -41,6 +41,12 @@ function expandSelection({ text, selection }: EditorState, boundary: RegExp): Te
   return { start, end };
 }
 
+function findSelectedWords(state: EditorState): TextSelection {
+  const { start, end } = expandSelection(state, /\s/);
+  const words = state.text.slice(start, end).replace(/[.,:;!?]+$/, '');
+  return { start, end: start + words.length };
+}
+
 /** Markdown emphasis cannot span lines, start with a space or contain the line's own prefix. */
 function toggleMarker(line: string, marker: string): string {
   const content = removeLinePrefix(line).trim();
@@ -67,7 +73,7 @@ export function toggleInlineFormat(
   placeholder: string,
 ): EditorState {
   const marker = INLINE_MARKERS[format];
-  const range = expandSelection(state, /\s/);
+  const range = findSelectedWords(state);
   if (range.start === range.end) {
     const start = range.start + marker.length;
     return {
@@ -96,7 +102,11 @@ export function toggleLineFormat(state: EditorState, format: LineFormat): Editor
   const formattedLines = lines.map(
     (line, index) => (isFormatted ? '' : createPrefix(index)) + removeLinePrefix(line),
   );
-  return collapseSelection(replaceRange(state.text, range, formattedLines.join('\n')));
+  // Markdown continues a note or a list item on the next line, unless a blank line ends it.
+  const [, nextLine] = state.text.slice(range.end).split('\n');
+  const separator = !isFormatted && nextLine && !pattern.test(nextLine) ? '\n' : '';
+  const text = state.text.slice(0, range.end) + separator + state.text.slice(range.end);
+  return collapseSelection(replaceRange(text, range, formattedLines.join('\n')));
 }
 
 /** Links the selected text to url. Without a selection, url is also the link's text. */

@@ -6,7 +6,8 @@ export function isSafeLink(url: string): boolean {
 export function parseLink(typedText: string): string | null {
   const text = typedText.trim();
   if (isSafeLink(text)) {
-    return text;
+    // Phone keyboards capitalise the first letter, and Android matches schemes by case.
+    return text.replace(/^\w+/, (scheme) => scheme.toLowerCase());
   }
   if (/^\+?[\d ]{7,}$/.test(text)) {
     return `tel:${text.replace(/ /g, '')}`;

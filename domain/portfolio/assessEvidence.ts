@@ -1,9 +1,9 @@
 import { defineCommand } from '@/domain/commands/defineCommand';
 import { AppError } from '@/domain/common/errors';
 import { requireDocument } from '@/domain/database/reader';
-import { createNotificationWrite } from '@/domain/notifications/createNotificationWrite';
 import type { User } from '@/domain/people/types';
 import { createEvidenceAuditEntry, createEvidenceWrites } from './evidenceOutcome';
+import { createDecisionNotificationWrite } from './notifications';
 import { assessmentInputSchema } from './schemas';
 import type { Evidence } from './types';
 
@@ -25,7 +25,8 @@ function assertAssessable({ id, status, assessorName, learnerId }: Evidence, ass
 export const assessEvidence = defineCommand({
   roles: ['assessor'],
   inputSchema: assessmentInputSchema,
-  async execute({ evidenceId, outcome, comment }, { actor, now, reader }) {
+  async execute({ evidenceId, outcome, comment }, context) {
+    const { actor, now, reader } = context;
     const storedEvidence = await requireDocument(reader, 'evidence', evidenceId);
     assertAssessable(storedEvidence, actor);
 
@@ -38,23 +39,11 @@ export const assessEvidence = defineCommand({
       comment: comment || null,
       assessedAt: now.toISOString(),
     };
-    const notificationWrite = createNotificationWrite(
-      {
-        id: `evidence_${evidenceId}`,
-        providerId: evidence.providerId,
-        userId: evidence.learnerId,
-        kind: 'assessment_result',
-        refCollection: 'evidence',
-        refId: evidenceId,
-        enrolmentId: evidence.enrolmentId,
-        title: evidence.title,
-        messageKey: `portfolio.${outcome}`,
-        messageParams: { assessorName: actor.fullName },
-      },
-      now,
-    );
     return {
-      writes: [...(await createEvidenceWrites(reader, evidence)), notificationWrite],
+      writes: [
+        ...(await createEvidenceWrites(reader, evidence)),
+        createDecisionNotificationWrite(evidence, context),
+      ],
       auditEntries: [createEvidenceAuditEntry('portfolio.assessed', evidence)],
     };
   },

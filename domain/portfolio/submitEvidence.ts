@@ -9,6 +9,7 @@ import type { Module } from '@/domain/learning/types';
 import { attachUploads } from '@/domain/media/attachUploads';
 import { getTrainingRecordFields } from '@/domain/progress/summaries';
 import { createEvidenceAuditEntry, createEvidenceWrites } from './evidenceOutcome';
+import { createResubmissionNotificationWrites } from './notifications';
 import { buildEvidenceVersionsQuery } from './queries';
 import { canResubmit } from './resubmission';
 import { evidenceInputSchema, type EvidenceInput } from './schemas';
@@ -91,7 +92,14 @@ export const submitEvidence = defineCommand({
     };
     writes.push(...(await createEvidenceWrites(reader, evidence)));
     if (previousVersion) {
-      writes.push(updateDocument('evidence', previousVersion.id, { isLatestVersion: false }));
+      writes.push(
+        updateDocument('evidence', previousVersion.id, { isLatestVersion: false }),
+        ...(await createResubmissionNotificationWrites(
+          evidence,
+          previousVersion.assessorId,
+          context,
+        )),
+      );
     }
     return { writes, auditEntries: [createEvidenceAuditEntry('portfolio.submitted', evidence)] };
   },

@@ -1,0 +1,7 @@
+export interface SampleLesson {
+  title: string;
+  /** Markdown. */
+  body: string;
+  isDraft?: boolean;
+  hasAttachments?: boolean;
+}
