@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EnrolmentGate } from '@/app/home/EnrolmentGate';
 import { useAppNavigation } from '@/app/navigation/useAppNavigation';
+import { NotificationBell } from '@/app/notifications/NotificationBell';
 import { FilterChips } from '@/components/FilterChips';
 import { ListScreen } from '@/components/ListScreen';
 import { mapLoadable } from '@/contexts/data/loadables';
@@ -33,6 +34,7 @@ function ModuleList({ enrolment }: { enrolment: Enrolment }): ReactElement {
   return (
     <ListScreen
       title={t('learning.title')}
+      actions={<NotificationBell />}
       layout="cards"
       header={
         learning &&

@@ -82,17 +82,16 @@ function LessonReader({ enrolment, learning, position }: LessonReaderProps): Rea
     >
       <QueryState query={lessonQuery} errorTitle={t('learning.lesson.loadError')}>
         {(lesson) => (
-          <>
-            <LessonArticle
-              overline={t('learning.lesson.position', {
-                lessonNumber: position.lessonIndex + 1,
-                lessonCount: position.module.publishedLessons.length,
-              })}
-              title={lesson.title}
-              body={lesson.body}
-              status={isCompleted && completionChips}
-            />
-          </>
+          <LessonArticle
+            overline={t('learning.lesson.position', {
+              lessonNumber: position.lessonIndex + 1,
+              lessonCount: position.module.publishedLessons.length,
+            })}
+            title={lesson.title}
+            body={lesson.body}
+            files={lesson.attachments}
+            status={isCompleted && completionChips}
+          />
         )}
       </QueryState>
     </Screen>

@@ -1,0 +1,40 @@
+import type { AppDriver } from '../AppDriver';
+import type { Scenario } from '../types';
+
+function openLearning(app: AppDriver): Promise<void> {
+  return app.tap(app.t('common.tabs.learning'));
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'study',
+    role: 'learner',
+    async run(app) {
+      await openLearning(app);
+      await app.capture('modules');
+      await app.tap('PM-10');
+      await app.capture('module');
+      await app.tap(app.t('learning.offline.save'));
+      await app.scroll();
+      await app.capture('module-saved');
+      await app.tap('Measuring disc run-out');
+      await app.capture('lesson');
+      await app.setNetwork('offline');
+      await app.tap(app.t('learning.lesson.markComplete'));
+      await app.capture('lesson-offline');
+      await app.scroll(2000);
+      await app.capture('lesson-attachments');
+    },
+  },
+  {
+    name: 'empty',
+    role: 'learner',
+    hasHistory: false,
+    emptyCollections: ['modules'],
+    run: openLearning,
+  },
+  { name: 'loading', role: 'learner', network: 'stalled', run: openLearning },
+  { name: 'error', role: 'learner', network: 'failing', run: openLearning },
+  { name: 'module-empty', role: 'learner', path: 'modules/module-WM-01' },
+  { name: 'lesson-unavailable', role: 'learner', path: 'lessons/lesson-PM-10-7' },
+];
