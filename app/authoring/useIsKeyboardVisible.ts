@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
+import type { Unsubscribe } from '@/domain/common/types';
+
+function subscribeToKeyboard(onChange: () => void): Unsubscribe {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+export function useIsKeyboardVisible(): boolean {
+  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+}
