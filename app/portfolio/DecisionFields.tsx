@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ChoiceCards } from '@/components/ChoiceCards';
+import { FieldMessage } from '@/components/form/FieldMessage';
+import { TextField } from '@/components/form/TextField';
+import type { AssessmentInput } from '@/domain/portfolio/schemas';
+
+export function DecisionFields({ control }: { control: Control<AssessmentInput> }): ReactElement {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({
+    control,
+    name: 'outcome',
+    rules: { deps: 'comment' },
+  });
+  const isReturning = field.value === 'not_yet_competent';
+  return (
+    <>
+      <ChoiceCards
+        options={[
+          {
+            value: 'competent',
+            label: t('portfolio.status.competent'),
+            icon: 'check-circle-outline',
+            tone: 'success',
+          },
+          {
+            value: 'not_yet_competent',
+            label: t('portfolio.status.not_yet_competent'),
+            icon: 'refresh-circle',
+            tone: 'error',
+          },
+        ]}
+        value={field.value}
+        onChange={field.onChange}
+      />
+      <FieldMessage errorMessage={fieldState.error?.message} />
+      <TextField
+        control={control}
+        name="comment"
+        label={t(
+          isReturning ? 'portfolio.review.requiredComment' : 'portfolio.review.optionalComment',
+        )}
+        multiline
+      />
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { useController, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { MediaField } from '@/app/media/MediaField';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { SelectField } from '@/components/form/SelectField';
+import { TextField } from '@/components/form/TextField';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useDocuments } from '@/contexts/data/useDocuments';
+import { buildPublishedModulesQuery } from '@/domain/learning/queries';
+import { DeclarationField } from './DeclarationField';
+import { TaskField } from './TaskField';
+import { useEvidenceForm } from './useEvidenceForm';
+import type { EvidenceDraft } from './useUnsentEvidence';
+
+interface EvidenceFormProps {
+  /** Read once, when the form mounts. */
+  initialDraft: EvidenceDraft;
+  programmeId: string;
+}
+
+export function EvidenceForm({ initialDraft, programmeId }: EvidenceFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { form, savedEvidence, saveForm, submitForm, confirmDiscard } =
+    useEvidenceForm(initialDraft);
+  const { control } = form;
+  const { isSubmitting } = useFormState({ control });
+  const { field: filesField, fieldState: filesState } = useController({ control, name: 'files' });
+  const moduleId = useWatch({ control, name: 'moduleId' });
+  const modulesQuery = useDocuments(buildPublishedModulesQuery(programmeId));
+  const modules = modulesQuery.data ?? [];
+  const module = modules.find(({ id }) => id === moduleId);
+  const isResubmission = initialDraft.itemId !== initialDraft.id;
+  return (
+    <Screen
+      title={t(isResubmission ? 'portfolio.form.resubmissionTitle' : 'portfolio.form.screenTitle')}
+      actions={
+        savedEvidence && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('portfolio.form.discard')}
+            onPress={confirmDiscard}
+          />
+        )
+      }
+      footer={<Button label={t('common.submit')} isLoading={isSubmitting} onPress={submitForm} />}
+    >
+      <ErrorBanner title={t('portfolio.form.sendError')} error={savedEvidence?.syncItem?.error} />
+      {initialDraft.returnComment && (
+        <Banner
+          tone="warning"
+          icon="message-text-outline"
+          title={t('portfolio.form.returnComment')}
+          message={initialDraft.returnComment}
+        />
+      )}
+      <MediaField
+        purpose="evidence"
+        ownerId={initialDraft.id}
+        files={filesField.value}
+        onChange={filesField.onChange}
+        onBeforePick={saveForm}
+        errorMessage={filesState.error?.message}
+      />
+      <TextField control={control} name="title" label={t('portfolio.form.title')} />
+      {!modulesQuery.data && (
+        <ErrorBanner
+          title={t('learning.loadError')}
+          error={modulesQuery.error}
+          onRetry={modulesQuery.refetch}
+        />
+      )}
+      <SelectField
+        control={control}
+        name="moduleId"
+        label={t('portfolio.form.module')}
+        options={modules.map(({ id, moduleCode, title }) => ({
+          value: id,
+          label: `${moduleCode} ${title}`,
+        }))}
+        onValueChange={() =>
+          module?.tasks.includes(form.getValues('task')) && form.setValue('task', '')
+        }
+      />
+      <TaskField key={module?.id} control={control} tasks={module?.tasks ?? []} />
+      <TextField
+        control={control}
+        name="description"
+        label={t('portfolio.form.description')}
+        hint={t('portfolio.form.descriptionHint')}
+        multiline
+      />
+      <DeclarationField control={control} />
+      <Text variant="caption" align="center">
+        {t('portfolio.form.autosave')}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,130 @@
+import { groupBy } from '@/domain/common/arrays';
+import type { Module } from '@/domain/learning/types';
+import { listTasksWithoutEvidence } from '@/domain/portfolio/listTasksWithoutEvidence';
+import type { Evidence, EvidenceStatus, EvidenceSummary } from '@/domain/portfolio/types';
+import type { UnsentEvidence } from './useUnsentEvidence';
+
+export const PORTFOLIO_FILTERS = [
+  'all',
+  'not_yet_competent',
+  'needed',
+  'unsent',
+  'submitted',
+  'competent',
+] as const;
+export type PortfolioFilter = (typeof PORTFOLIO_FILTERS)[number];
+
+/** All that the Portfolio screen knows besides its pages of evidence. */
+export interface Portfolio {
+  modules: Module[];
+  evidenceByItemId: Record<string, EvidenceSummary>;
+  unsentEvidence: UnsentEvidence[];
+}
+
+type RowContent =
+  | { type: 'evidence'; evidence: Evidence }
+  | { type: 'unsent'; unsent: UnsentEvidence }
+  | { type: 'task'; task: string };
+
+/** moduleTitle is empty for a draft without a module. */
+export type PortfolioRow = RowContent & { key: string; moduleId: string; moduleTitle: string };
+
+type PortfolioItem = Omit<EvidenceSummary, 'status'> & { status: EvidenceStatus | 'queued' };
+
+/** Returns the latest version of every submitted or queued item. */
+function listItems({ evidenceByItemId, unsentEvidence }: Portfolio): PortfolioItem[] {
+  const itemsById: Record<string, PortfolioItem> = { ...evidenceByItemId };
+  for (const { draft } of unsentEvidence.filter(({ syncItem }) => syncItem)) {
+    itemsById[draft.itemId] = { moduleId: draft.moduleId, task: draft.task, status: 'queued' };
+  }
+  return Object.values(itemsById);
+}
+
+/** A task whose only evidence was returned does not count. */
+export function countCoveredTasks(portfolio: Portfolio, module: Module): number {
+  const items = listItems(portfolio).filter(({ status }) => status !== 'not_yet_competent');
+  return module.tasks.length - listTasksWithoutEvidence(module, items).length;
+}
+
+function listTaskRows(portfolio: Portfolio): PortfolioRow[] {
+  const items = listItems(portfolio);
+  return portfolio.modules.flatMap((module) =>
+    listTasksWithoutEvidence(module, items).map((task) => ({
+      type: 'task',
+      task,
+      key: `${module.id}/${task}`,
+      moduleId: module.id,
+      moduleTitle: module.title,
+    })),
+  );
+}
+
+/** Counts the whole portfolio, not the loaded pages. */
+export function countRows(portfolio: Portfolio, filter: PortfolioFilter): number {
+  const { unsentEvidence } = portfolio;
+  switch (filter) {
+    case 'all':
+      return (
+        listItems(portfolio).length + unsentEvidence.filter(({ syncItem }) => !syncItem).length
+      );
+    case 'needed':
+      return listTaskRows(portfolio).length;
+    case 'unsent':
+      return unsentEvidence.length;
+    default:
+      return listItems(portfolio).filter(({ status }) => status === filter).length;
+  }
+}
+
+export function getStatusFilter(filter: PortfolioFilter): EvidenceStatus | null {
+  return filter === 'all' || filter === 'needed' || filter === 'unsent' ? null : filter;
+}
+
+export function findModule({ modules }: Portfolio, moduleId: string): Module | undefined {
+  return modules.find(({ id }) => id === moduleId);
+}
+
+function listUnsentRows(portfolio: Portfolio): PortfolioRow[] {
+  return portfolio.unsentEvidence.map((unsent) => ({
+    type: 'unsent',
+    unsent,
+    key: unsent.draft.id,
+    moduleId: unsent.draft.moduleId,
+    moduleTitle: findModule(portfolio, unsent.draft.moduleId)?.title ?? '',
+  }));
+}
+
+/** Omits an item that has a queued version, which is shown in its stead. */
+function listEvidenceRows(portfolio: Portfolio, loadedEvidence: Evidence[]): PortfolioRow[] {
+  const queuedItemIds = portfolio.unsentEvidence
+    .filter(({ syncItem }) => syncItem)
+    .map(({ draft }) => draft.itemId);
+  return loadedEvidence
+    .filter(({ itemId }) => !queuedItemIds.includes(itemId))
+    .map((evidence) => ({
+      type: 'evidence',
+      evidence,
+      key: evidence.id,
+      moduleId: evidence.moduleId,
+      moduleTitle: findModule(portfolio, evidence.moduleId)?.title ?? evidence.moduleTitle,
+    }));
+}
+
+function groupRowsByModule(rows: PortfolioRow[]): PortfolioRow[] {
+  return [...groupBy(rows, (row) => row.moduleId).values()].flat();
+}
+
+/** Modules with unsent evidence come first, so that an upload in progress is on the first page. */
+export function listRows(
+  portfolio: Portfolio,
+  loadedEvidence: Evidence[],
+  filter: PortfolioFilter,
+): PortfolioRow[] {
+  if (filter === 'needed') {
+    return listTaskRows(portfolio);
+  }
+  return groupRowsByModule([
+    ...(getStatusFilter(filter) ? [] : listUnsentRows(portfolio)),
+    ...(filter === 'unsent' ? [] : listEvidenceRows(portfolio, loadedEvidence)),
+  ]);
+}
