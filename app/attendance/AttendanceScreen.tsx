@@ -23,19 +23,21 @@ function RecordRow({ record }: { record: AttendanceRecord }): ReactElement {
   const navigation = useAppNavigation();
   const { formatDay } = useFormatters();
   const isStaff = useSession().user.role !== 'learner';
-  const { sessionId, status, editReason } = record;
+  const { sessionId, sessionTitle, status, editReason } = record;
+  const subtitle = `${formatDay(getCalendarDate(record.sessionStart))} · ${t(`schedule.types.${record.sessionType}`)}`;
+  const statusLabel = t(`attendance.statuses.${status}`);
+  const editText = editReason && t('attendance.editReason', { reason: editReason });
   return (
     <ListRow
-      title={record.sessionTitle}
-      subtitle={`${formatDay(getCalendarDate(record.sessionStart))} · ${t(`schedule.types.${record.sessionType}`)}`}
-      trailing={
-        <StatusChip {...STATUS_STYLES[status]} label={t(`attendance.statuses.${status}`)} />
-      }
+      title={sessionTitle}
+      subtitle={subtitle}
+      trailing={<StatusChip {...STATUS_STYLES[status]} label={statusLabel} />}
+      accessibilityLabel={[sessionTitle, subtitle, statusLabel, editText]
+        .filter(Boolean)
+        .join(', ')}
       onPress={isStaff ? () => navigation.navigate('Register', { sessionId }) : undefined}
     >
-      {editReason !== null && (
-        <Text variant="caption">{t('attendance.editReason', { reason: editReason })}</Text>
-      )}
+      {!!editText && <Text variant="caption">{editText}</Text>}
     </ListRow>
   );
 }

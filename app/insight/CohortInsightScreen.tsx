@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RegisterExportButton } from '@/app/exports/RegisterExportButton';
 import type { RouteProps } from '@/app/navigation/useAppNavigation';
 import { CohortHeading } from '@/app/schedule/CohortHeading';
 import { ListScreen } from '@/components/ListScreen';
@@ -44,6 +45,7 @@ export function CohortInsightScreen({ route }: RouteProps<'CohortInsight'>): Rea
   return (
     <ListScreen
       title={t('insight.title')}
+      actions={insight && <RegisterExportButton cohort={insight.cohort} />}
       header={insight && <InsightHeader insight={insight} />}
       query={mapLoadable(insightQuery, ({ concerns }) => concerns)}
       errorTitle={t('insight.loadError')}

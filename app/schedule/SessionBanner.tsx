@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { useFormatters } from '@/components/useFormatters';
+import { useCommand } from '@/contexts/data/useCommand';
 import { useSession } from '@/contexts/SessionContext';
 import type { Session } from '@/domain/schedule/types';
 
@@ -9,7 +10,14 @@ import type { Session } from '@/domain/schedule/types';
 export function SessionBanner({ session }: { session: Session }): ReactElement | null {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
-  const { user } = useSession();
+  const { role } = useSession().user;
+  const dismissCommand = useCommand('dismissRegisterConflict', {
+    errorTitle: t('attendance.register.dismissError'),
+  });
+  const dismissAction = {
+    label: t('common.dismiss'),
+    onPress: () => dismissCommand.execute({ sessionId: session.id }),
+  };
   if (session.cancellationReason) {
     return (
       <Banner
@@ -20,7 +28,7 @@ export function SessionBanner({ session }: { session: Session }): ReactElement |
       />
     );
   }
-  if (session.registerConflictAt && user.role !== 'learner') {
+  if (session.registerConflictAt && role !== 'learner' && !dismissCommand.isPending) {
     return (
       <Banner
         tone="warning"
@@ -28,6 +36,7 @@ export function SessionBanner({ session }: { session: Session }): ReactElement |
         message={t('attendance.register.conflictMessage', {
           conflictAt: formatTimestamp(session.registerConflictAt),
         })}
+        action={role === 'facilitator' ? dismissAction : undefined}
       />
     );
   }

@@ -78,14 +78,20 @@ export function SessionDetailScreen({ route }: RouteProps<'SessionDetail'>): Rea
   const today = useToday();
   const sessionQuery = useSessionDocument(route.params.sessionId);
   const isStaff = role !== 'learner';
+
+  function canOpenRegister(session: Session): boolean {
+    return role === 'facilitator'
+      ? isRegisterOpen(session, today)
+      : isStaff && isRegisterTaken(session);
+  }
+
   return (
     <Screen
       title={t('schedule.detail.title')}
       onRefresh={sessionQuery.refetch}
       footer={
-        isStaff &&
         sessionQuery.data &&
-        isRegisterOpen(sessionQuery.data, today) && <RegisterButton session={sessionQuery.data} />
+        canOpenRegister(sessionQuery.data) && <RegisterButton session={sessionQuery.data} />
       }
     >
       <QueryState query={sessionQuery} errorTitle={t('schedule.detail.loadError')}>

@@ -11,12 +11,12 @@ const { facilitator } = sampleUserByRole;
 /** The learners of one register who were not present, by user id. */
 type Exceptions = Record<string, AttendanceStatus>;
 
+// Last week's session has no register, so that Today and Overview show one as overdue.
 const ENGINES_REGISTERS: Exceptions[] = [
   {},
   { sipho: 'absent', kagiso: 'late' },
   { sipho: 'absent', kagiso: 'absent', riaan: 'absent' },
   { thandi: 'excused' },
-  { thandi: 'late', priya: 'absent' },
 ];
 const BRAKES_REGISTERS: Exceptions[] = [
   { lerato: 'late' },
@@ -25,13 +25,13 @@ const BRAKES_REGISTERS: Exceptions[] = [
   { renee: 'absent', thandi: 'excused' },
   { sipho: 'absent' },
 ];
-// The most recent cooling session has no register, so that Today and Overview show one as due.
 const COOLING_REGISTERS: Exceptions[] = [
   { ayanda: 'absent' },
   { riaan: 'late', lerato: 'absent' },
   { lerato: 'absent' },
   { sipho: 'absent' },
-  { sipho: 'late' },
+  { sipho: 'late', priya: 'absent' },
+  { thandi: 'late', kagiso: 'absent' },
 ];
 
 function createRegisterSteps({ id, details }: SampleSeries, registers: Exceptions[]): SampleStep[] {
@@ -58,7 +58,7 @@ export function createAttendanceSteps(now: Date): SampleStep[] {
     ...createRegisterSteps(brakes, BRAKES_REGISTERS),
     ...createRegisterSteps(cooling, COOLING_REGISTERS),
     createCommandStep(getTimestampBefore(now, 4, '08:15'), facilitator, 'editRegister', {
-      sessionId: getSeriesSessionId(engines.id, PAST_WEEK_COUNT - 1),
+      sessionId: getSeriesSessionId(cooling.id, PAST_WEEK_COUNT - 1),
       marks: [
         {
           enrolmentId: getSampleEnrolmentId(sampleLearners.priya),

@@ -1,4 +1,5 @@
+import { dismissRegisterConflict } from './dismissRegisterConflict';
 import { editRegister } from './editRegister';
 import { submitRegister } from './submitRegister';
 
-export const attendanceCommands = { editRegister, submitRegister };
+export const attendanceCommands = { dismissRegisterConflict, editRegister, submitRegister };

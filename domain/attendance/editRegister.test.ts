@@ -78,11 +78,11 @@ describe('editRegister', () => {
     });
   });
 
-  it('resets registerConflictAt', async () => {
+  it('keeps the conflict of a register that was queued before it', async () => {
     await submitMarks(server);
     await editMark();
     expect(await server.getDocument('sessions', SESSION_ID)).toMatchObject({
-      registerConflictAt: null,
+      registerConflictAt: NOW.toISOString(),
     });
   });
 

@@ -15,7 +15,10 @@ function compareLearnerNames(left: RegisterEntry, right: RegisterEntry): number 
   return normalizeSearchText(left.learnerName) < normalizeSearchText(right.learnerName) ? -1 : 1;
 }
 
-/** Returns the roster by name. A marked learner stays on it after a backdated enrolment change. */
+/**
+ * Returns the roster by name, learners without a record first. A learner with a record stays on it
+ * after a backdated enrolment change.
+ */
 export function listRegisterEntries(
   session: Session,
   enrolments: Enrolment[],
@@ -29,5 +32,5 @@ export function listRegisterEntries(
   const unmarkedEntries = selectRoster(enrolments, session)
     .filter((enrolment) => !markedEnrolmentIds.has(enrolment.id))
     .map((enrolment) => ({ ...getTrainingRecordFields(enrolment), record: null }));
-  return [...markedEntries, ...unmarkedEntries].sort(compareLearnerNames);
+  return [...unmarkedEntries.sort(compareLearnerNames), ...markedEntries.sort(compareLearnerNames)];
 }

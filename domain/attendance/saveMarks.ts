@@ -98,7 +98,6 @@ async function createAcceptedOutcome(
     updateDocument('sessions', session.id, {
       registerStatus,
       registerSubmittedAt: session.registerSubmittedAt ?? context.now.toISOString(),
-      registerConflictAt: null,
       attendance: applyStatusChanges(session.attendance, changes),
     }),
   ];

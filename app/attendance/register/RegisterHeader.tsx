@@ -9,6 +9,8 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
 import { useNow, useToday } from '@/contexts/useNow';
 import { useObservable } from '@/contexts/useObservable';
 import { countCurrentStatuses } from '@/domain/attendance/deviceRegister';
@@ -45,6 +47,11 @@ export function RegisterHeader({ editor }: { editor: RegisterEditor }): ReactEle
   const now = useNow();
   const { session, learners, queued } = editor;
   const statuses = useObservable(editor.draft);
+  const emptyCountsText = t(
+    editor.mode === 'marking'
+      ? 'attendance.register.tapHint'
+      : 'attendance.registerStatuses.not_taken',
+  );
   return (
     <>
       <ErrorBanner title={t('attendance.register.syncError')} error={queued.failedItem?.error} />
@@ -62,10 +69,16 @@ export function RegisterHeader({ editor }: { editor: RegisterEditor }): ReactEle
       </RowGroup>
       <GuidanceBanner editor={editor} />
       {learners.length > 0 && (
-        <SectionHeader
-          title={t('attendance.register.learnerCount', { count: learners.length })}
-          detail={formatCounts(countCurrentStatuses(learners, statuses), t)}
-        />
+        <Stack gap={0}>
+          <SectionHeader
+            title={t('attendance.register.learnerCount', { count: learners.length })}
+            detail={session.cohortName}
+          />
+          {/* Always one line, so that the rows do not move between two taps. */}
+          <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+            {formatCounts(countCurrentStatuses(learners, statuses), t) || emptyCountsText}
+          </Text>
+        </Stack>
       )}
     </>
   );

@@ -16,6 +16,7 @@ import {
   saveRegisterEdit,
   submitRegister,
   tapLearner,
+  waitForRegisterPrefetch,
 } from '@/tests/support/pages/attendance';
 import { renderApp } from '@/tests/support/renderApp';
 import { createTestServer } from '@/tests/support/testServer';
@@ -36,7 +37,7 @@ beforeEach(async () => {
 
 async function renderToday() {
   const app = await renderApp({ user: facilitator, server });
-  await screen.findByText('Registers for the next 7 days work offline.');
+  await waitForRegisterPrefetch();
   return app;
 }
 
@@ -171,6 +172,14 @@ describe('offline', () => {
     await pressButton(/Check register/);
     expect(await screen.findByText('A different register was already saved')).toBeVisible();
     expect(await findMark(ayanda, 'Present')).toBeVisible();
+  });
+
+  it('removes the conflict notice when the facilitator dismisses it', async () => {
+    const { goOnline } = await submitOfflineWithAbsence();
+    await submitMarks(server);
+    await goOnline();
+    await pressButton('Dismiss');
+    expect(await screen.findByText('Submitted')).toBeVisible();
   });
 
   it('asks for the mark of a learner who was enrolled after the roster was cached', async () => {

@@ -20,6 +20,7 @@ export interface DeviceRegister {
 function useRecords(
   sessionId: string,
   sessionQuery: Loadable<Session>,
+  queued: QueuedRegister,
 ): Loadable<AttendanceRecord[]> {
   const { user } = useSession();
   const recordsQuery = useDocuments(buildRegisterQuery(sessionId, user), { isLive: true });
@@ -27,8 +28,9 @@ function useRecords(
     // A register that is not taken has no records, so it opens offline without a cached copy of them.
     return { ...sessionQuery, data: recordsQuery.data ?? [] };
   }
-  // A taken register always has records, so an empty result was cached before it was taken.
-  return recordsQuery.data?.length === 0 ? { ...recordsQuery, data: undefined } : recordsQuery;
+  // A taken register has records, so an empty result predates it and would show everyone unmarked.
+  const isOutdated = recordsQuery.data?.length === 0 && queued.syncStatus !== 'waiting';
+  return isOutdated ? { ...recordsQuery, data: undefined } : recordsQuery;
 }
 
 /** The roster with the server's marks and those in the sync queue. */
@@ -39,7 +41,7 @@ export function useRegister(sessionId: string): Loadable<DeviceRegister> {
     sessionQuery.data ? buildRosterQuery(sessionQuery.data.cohortId) : null,
     { isLive: true },
   );
-  const recordsQuery = useRecords(sessionId, sessionQuery);
+  const recordsQuery = useRecords(sessionId, sessionQuery, queued);
   return mapLoadable(
     combineLoadables({ session: sessionQuery, enrolments: rosterQuery, records: recordsQuery }),
     ({ session, enrolments, records }) => ({

@@ -34,3 +34,7 @@ export async function saveRegisterEdit(reason: string) {
 export function openAttendance() {
   return pressButton(/Attendance/);
 }
+
+export function waitForRegisterPrefetch() {
+  return screen.findByText('Registers for the next 7 days work offline.');
+}
