@@ -4,7 +4,6 @@ import { EMPTY_COUNTS } from './counts';
 
 export const EMPTY_REGISTER_FIELDS: RegisterFields = {
   registerStatus: 'not_taken',
-  registerSubmittedAt: null,
   registerConflictAt: null,
   attendance: EMPTY_COUNTS,
 };

@@ -97,7 +97,6 @@ async function createAcceptedOutcome(
     ...(await createTotalsWrites(context.reader, session, changes)),
     updateDocument('sessions', session.id, {
       registerStatus,
-      registerSubmittedAt: session.registerSubmittedAt ?? context.now.toISOString(),
       attendance: applyStatusChanges(session.attendance, changes),
     }),
   ];

@@ -8,7 +8,6 @@ export type SessionType = (typeof SESSION_TYPES)[number];
 export interface RegisterFields {
   /** `incomplete`: submitted, but a learner on the roster has no mark. */
   registerStatus: 'not_taken' | 'incomplete' | 'submitted';
-  registerSubmittedAt: Timestamp | null;
   /** When the server last kept its register over a different copy. Null once dismissed. */
   registerConflictAt: Timestamp | null;
   attendance: AttendanceCounts;
