@@ -1,0 +1,39 @@
+import { sampleDocumentTypes } from '@/demo/sampleData/documents';
+import type { FakeFilePicker } from '@/dev/fakes/FakeFilePicker';
+import { MAX_FILE_BYTES } from '@/domain/media/limits';
+import type { AppDriver } from '../AppDriver';
+import type { Scenario } from '../types';
+
+type PickerSettings = Partial<Pick<FakeFilePicker, 'deniedPermission' | 'nextFiles'>>;
+
+async function configurePicker(app: AppDriver, settings: PickerSettings): Promise<void> {
+  await app.page.evaluate((pickerSettings) => {
+    Object.assign(globalThis.scenarioRuntime.services.filePicker, pickerSettings);
+  }, settings);
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'field',
+    role: 'learner',
+    path: 'documents',
+    async run(app) {
+      await app.tap(sampleDocumentTypes.medicalCertificate.name);
+      await configurePicker(app, { deniedPermission: 'camera' });
+      await app.tap(app.t('media.sources.camera'));
+      await app.capture('permission-denied');
+      await configurePicker(app, {
+        nextFiles: [{ name: 'scan.pdf', sizeBytes: MAX_FILE_BYTES + 1 }],
+      });
+      await app.tap(app.t('media.sources.documents'));
+      await app.capture('too-large');
+      await app.tap(app.t('media.sources.library'));
+      await app.waitForText(app.t('media.wifiOnly'));
+      await app.capture('photo');
+      await app.tap(app.t('media.viewer.open'));
+      await app.capture('viewer');
+      await app.tap(app.t('media.viewer.zoomIn'));
+      await app.capture('viewer-zoomed');
+    },
+  },
+];

@@ -1,0 +1,90 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+} from 'expo-image-picker';
+import { expoFilePicker } from './expoFilePicker';
+
+jest.mock('expo-camera', () => ({
+  Camera: { requestMicrophonePermissionsAsync: async () => ({ granted: false }) },
+}));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: async () => ({ granted: true }),
+}));
+
+const CANCELLED_RESULT = { canceled: true, assets: null };
+const PHOTO_RESULT = {
+  canceled: false,
+  assets: [{ uri: 'file:///cache/1.jpg', type: 'image', fileName: null, duration: null }],
+};
+
+it('reports each permission separately', async () => {
+  expect(await expoFilePicker.requestPermission('camera')).toBe(true);
+  expect(await expoFilePicker.requestPermission('microphone')).toBe(false);
+});
+
+it('resolves to no files when the camera is cancelled', async () => {
+  launchCameraAsync.mockResolvedValue(CANCELLED_RESULT);
+  expect(await expoFilePicker.takePhoto()).toEqual([]);
+});
+
+it('describes a photo that has no name, type or size', async () => {
+  launchCameraAsync.mockResolvedValue(PHOTO_RESULT);
+  expect(await expoFilePicker.takePhoto()).toEqual([
+    {
+      uri: 'file:///cache/1.jpg',
+      name: '1.jpg',
+      contentType: 'image/jpeg',
+      sizeBytes: null,
+      durationMs: null,
+    },
+  ]);
+});
+
+it('reports the duration and size of a library video', async () => {
+  const video = {
+    uri: 'file:///cache/2.mov',
+    type: 'video',
+    mimeType: 'video/quicktime',
+    fileSize: 900,
+    duration: 121_000,
+  };
+  launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [video] });
+  expect(await expoFilePicker.pickFromLibrary({ allowsVideo: true, maxCount: 10 })).toMatchObject([
+    { contentType: 'video/quicktime', sizeBytes: 900, durationMs: 121_000 },
+  ]);
+});
+
+it('passes the limits to the library', async () => {
+  launchImageLibraryAsync.mockResolvedValue(CANCELLED_RESULT);
+  await expoFilePicker.pickFromLibrary({ allowsVideo: false, maxCount: 3 });
+  expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({
+      mediaTypes: ['images'],
+      allowsMultipleSelection: true,
+      selectionLimit: 3,
+    }),
+  );
+});
+
+it('recognises a PDF that its source reports as binary data', async () => {
+  const asset = { uri: 'file:///cache/3', name: 'SCAN.PDF', mimeType: 'application/octet-stream' };
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [asset] });
+  expect(await expoFilePicker.pickDocuments({ contentTypes: [], maxCount: 1 })).toMatchObject([
+    { contentType: 'application/pdf' },
+  ]);
+});
+
+it.each([
+  ['a photo', PHOTO_RESULT, 1],
+  ['an error', { code: 'ERR', message: 'failed' }, 0],
+  ['null', null, 0],
+])('recovers the files of a pending result that is %s', async (_, result, expectedCount) => {
+  getPendingResultAsync.mockResolvedValue(result);
+  expect(await expoFilePicker.recoverPendingFiles()).toHaveLength(expectedCount);
+});
