@@ -14,9 +14,11 @@ import { useDocument } from '@/contexts/data/useDocument';
 import { useSession } from '@/contexts/SessionContext';
 import { getUploadKind, listCurrentDocumentIds } from '@/domain/documents/documentStatus';
 import type { ChecklistItem } from '@/domain/documents/listChecklistItems';
+import { isPhoto } from '@/domain/media/fileTypes';
 import type { ProgressSummary } from '@/domain/progress/types';
 import { ChecklistRow } from './ChecklistRow';
 import { DocumentCopy } from './DocumentCopy';
+import { PhotoTips } from './PhotoTips';
 import { QueuedDocumentCard } from './QueuedDocumentCard';
 import { RejectionBanner } from './RejectionBanner';
 import { useChecklist, type Checklist } from './useChecklist';
@@ -58,11 +60,16 @@ function DocumentDetail({ item, summary, checklistQuery }: DocumentDetailProps):
       }
     >
       <StaleDataBanner query={checklistQuery} />
-      <RowGroup>
-        <ChecklistRow item={item} />
-      </RowGroup>
-      <RejectionBanner document={latestDocument} />
-      {queuedDocument && <QueuedDocumentCard item={queuedDocument} />}
+      {queuedDocument ? (
+        <QueuedDocumentCard item={queuedDocument} />
+      ) : (
+        <>
+          <RowGroup>
+            <ChecklistRow item={item} />
+          </RowGroup>
+          <RejectionBanner document={latestDocument} />
+        </>
+      )}
       {isOwner && !isActive && <Banner tone="info" message={t('documents.enrolmentInactive')} />}
       {canUpload && (
         <>
@@ -73,6 +80,7 @@ function DocumentDetail({ item, summary, checklistQuery }: DocumentDetailProps):
             files={upload.files}
             onChange={upload.setFiles}
           />
+          {item.status === 'outstanding' && upload.files.every(isPhoto) && <PhotoTips />}
         </>
       )}
       {documentIds.map((documentId) => (

@@ -6,6 +6,7 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
+import { Text } from '@/components/Text';
 import { useSyncActions } from '@/contexts/data/useSyncQueue';
 import { useDialog } from '@/contexts/DialogContext';
 import type { QueuedDocument } from './useQueuedDocument';
@@ -33,7 +34,7 @@ export function QueuedDocumentCard({ item }: { item: QueuedDocument }): ReactEle
       <RowGroup>
         <ListRow
           leading={file && <MediaThumbnail file={file} size={56} />}
-          title={t('documents.yourUpload')}
+          title={item.label}
           action={
             <IconButton
               variant="plain"
@@ -46,6 +47,7 @@ export function QueuedDocumentCard({ item }: { item: QueuedDocument }): ReactEle
           <UploadStatus item={item} />
         </ListRow>
       </RowGroup>
+      {item.status === 'waiting' && <Text variant="secondary">{t('documents.queuedHint')}</Text>}
       <ErrorBanner
         title={t('documents.uploadError')}
         error={item.error}

@@ -40,7 +40,11 @@ export function PhotoViewer({
 
   return (
     <FullScreenFrame
-      title={t('media.viewer.title', { number: index + 1, total: photoCount })}
+      title={
+        photoCount > 1
+          ? t('media.viewer.title', { number: index + 1, total: photoCount })
+          : t('media.kinds.photo')
+      }
       onClose={onClose}
       controls={
         <>

@@ -16,6 +16,8 @@ export interface MediaCaptureOptions {
   ownerId: string;
   /** Awaited before a picker opens, during which Android may end the app. */
   onBeforePick?: () => unknown;
+  /** A form must not be submitted while isBusy is true, because more files are on their way. */
+  onBusyChange?: (isBusy: boolean) => void;
 }
 
 interface MediaCapture {
@@ -36,6 +38,7 @@ export function useMediaCapture({
   onChange,
   ownerId,
   onBeforePick,
+  onBusyChange,
 }: MediaCaptureOptions): MediaCapture {
   const { filePicker } = useServices();
   const { localFiles } = useSession().session.media;
@@ -84,10 +87,15 @@ export function useMediaCapture({
     await addPickedFiles(pickedFiles);
   }
 
+  function changeBusyState(isNowBusy: boolean): void {
+    setIsBusy(isNowBusy);
+    onBusyChange?.(isNowBusy);
+  }
+
   function trackTask(task: Promise<void>): void {
     setError(null);
-    setIsBusy(true);
-    void task.catch(setError).then(() => setIsBusy(false));
+    changeBusyState(true);
+    void task.catch(setError).then(() => changeBusyState(false));
   }
 
   function closeRecorder(recorderError: unknown = null): void {

@@ -55,6 +55,9 @@ export class MediaCache extends Observable<Record<string, number>> {
 
   /** Caches a file that this phone uploaded, so that its owner does not pay to download it. */
   async addFile(file: RemoteFile, sourceUri: string): Promise<void> {
+    if (await this.hasFile(file)) {
+      return;
+    }
     const name = getCacheName(file);
     const temporaryName = `${name}.copy`;
     const sizeBytes = await this.directory.copyFile(sourceUri, temporaryName);

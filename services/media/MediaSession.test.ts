@@ -96,6 +96,15 @@ describe('a queued upload', () => {
     expect(await listDocuments()).toHaveLength(1);
   });
 
+  it('is not delayed by a large upload that has stalled', async () => {
+    onChunkStored.mockReturnValueOnce(new Promise(() => {}));
+    await enqueueDocument({ name: 'large.pdf', sizeBytes: 20 * CHUNK_BYTES });
+    await flushPromises();
+    await enqueueDocument();
+    await flushPromises();
+    expect(await listDocuments()).toMatchObject([{ file: { name: 'scan.pdf' } }]);
+  });
+
   it('stops when its item is discarded', async () => {
     onChunkStored.mockImplementationOnce(() =>
       session.queue.discardItem(session.queue.getValue()[0].id),

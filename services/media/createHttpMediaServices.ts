@@ -1,8 +1,8 @@
 import { AppError, type ErrorDetails } from '@/domain/common/errors';
 import type { DownloadedRange, MediaBackendServices } from './MediaStore';
 
-// A chunk takes about 85 s on a 50 kbit/s connection.
-const TRANSFER_TIMEOUT_MS = 120_000;
+// Two uploads that share a 50 kbit/s connection take about 170 s for a chunk each.
+const TRANSFER_TIMEOUT_MS = 180_000;
 const RANGE_NOT_SATISFIABLE = 416;
 
 interface MediaEndpoint {

@@ -1,9 +1,19 @@
 import type { CommandRequest } from '@/domain/commands/registry';
 import type { CollectionName } from '@/domain/database/collections';
+import { countLocalBytes } from '@/domain/media/files';
 import { waitForLessonInSummary } from '@/services/learning/waitForLessonInSummary';
 import type { MediaSession } from '@/services/media/MediaSession';
 import type { Services } from '@/services/Services';
 import type { SendContext, SyncItem, SyncTransport } from './types';
+
+const LARGE_UPLOAD_BYTES = 5 * 1024 * 1024;
+
+/** Large uploads have a channel of their own, so that a video delays neither commands nor photos. */
+function getChannel({ operation }: SyncItem): string {
+  const isLargeUpload =
+    operation.type === 'upload' && countLocalBytes(operation.files) > LARGE_UPLOAD_BYTES;
+  return isLargeUpload ? 'largeUpload' : operation.type;
+}
 
 export function createSyncTransport(
   { commands, database }: Pick<Services, 'commands' | 'database'>,
@@ -39,7 +49,7 @@ export function createSyncTransport(
   }
 
   return {
-    getChannel: (item) => item.operation.type,
+    getChannel,
     async sendItem(item, context) {
       // The item stays queued until the lists hold the server's copy, so its row never disappears.
       await refreshCollections(await sendOperation(item, context));

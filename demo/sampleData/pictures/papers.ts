@@ -22,7 +22,7 @@ function drawSheet(title: string, holderName: string, mark: string): string {
   return createPicture(
     DESK_COLORS,
     transformShapes(
-      'rotate(-2)',
+      'rotate(-2) scale(0.92)',
       drawShadow(drawRectangle(-205, -268, 410, 530, '#000', 4)),
       drawRectangle(-205, -268, 410, 530, '#fffefa', 4),
       drawRectangle(-205, -268, 410, 84, NAVY, 4),

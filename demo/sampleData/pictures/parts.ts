@@ -47,7 +47,7 @@ function drawBrakePad(liningColor: string): string {
     drawShape(platePath, '#1b365d'),
     drawShape('M-188-22Q0-112 188-22L164 60Q0 12-164 60Z', liningColor),
     repeatShape(36, (index) =>
-      drawCircle(-150 + ((index * 83) % 300), -30 + ((index * 37) % 58), 2.2, '#d9b779'),
+      drawCircle(-150 + ((index * 83) % 300), -30 + ((index * index * 7) % 58), 2.2, '#d9b779'),
     ),
     drawLine('M0-64V33', '#1b365d', 9),
     drawCircle(-226, 0, 10, STEEL),
