@@ -52,8 +52,7 @@ export function MediaField({ errorMessage, ...options }: MediaFieldProps): React
   const sources = listAvailableSources(purpose, files);
   const isFull = sources.length === 0;
   const limitsHint = isFull ? undefined : t(`media.limits.${purpose}`, LIMITS);
-  // An author's attachments are sent at once and not through the queue.
-  const queuedBytes = purpose === 'attachment' ? 0 : countLocalBytes(files);
+  const uploadBytes = countLocalBytes(files);
   return (
     <Stack gap={spacing.small}>
       <SelectedFiles
@@ -70,7 +69,7 @@ export function MediaField({ errorMessage, ...options }: MediaFieldProps): React
         hint={capture.isBusy ? t('media.preparing') : limitsHint}
       />
       {capture.deniedPermission && <MediaPermissionState permission={capture.deniedPermission} />}
-      {queuedBytes > 0 && <WifiOnlySwitch uploadBytes={queuedBytes} />}
+      {uploadBytes > 0 && <WifiOnlySwitch uploadBytes={uploadBytes} />}
       {capture.isRecorderOpen && (
         <VideoRecorder
           onRecorded={capture.addRecording}

@@ -20,8 +20,8 @@ export class FileUploader {
   constructor(
     private readonly mediaStore: MediaStore,
     private readonly directory: FileDirectory,
-    private uploadsByPath: UploadsByPath = {},
-    private readonly hooks?: UploadHooks,
+    private uploadsByPath: UploadsByPath,
+    private readonly hooks: UploadHooks,
   ) {}
 
   /** Calls submit once the server has confirmed every file. Restarts uploads that have expired. */
@@ -66,7 +66,7 @@ export class FileUploader {
       throw new AppError('media.file_missing', `path ${path} does not exist`);
     }
 
-    await this.hooks?.assertCanSend();
+    await this.hooks.assertCanSend();
     const uploadId = savedState?.uploadId ?? (await this.mediaStore.createUpload(name, sizeBytes));
     // The server may hold a chunk whose response was lost, so its offset decides.
     let confirmedOffset = savedState
@@ -74,7 +74,7 @@ export class FileUploader {
       : 0;
     while (confirmedOffset < sizeBytes) {
       await this.saveState(path, { uploadId, confirmedOffset, isComplete: false });
-      await this.hooks?.assertCanSend();
+      await this.hooks.assertCanSend();
       const bytes = await this.directory.readChunk(path, confirmedOffset, CHUNK_BYTES);
       confirmedOffset = await this.mediaStore.putChunk(uploadId, confirmedOffset, bytes);
     }
@@ -85,6 +85,6 @@ export class FileUploader {
 
   private async saveState(path: string, state: UploadState): Promise<void> {
     this.uploadsByPath = { ...this.uploadsByPath, [path]: state };
-    await this.hooks?.saveProgress(this.uploadsByPath);
+    await this.hooks.saveProgress(this.uploadsByPath);
   }
 }

@@ -34,7 +34,6 @@ export class MediaSession {
   readonly cache: MediaCache;
   /** Lesson attachments, which the system must not delete while a learner is offline. */
   readonly attachmentCache: MediaCache;
-  private readonly immediateUploader: FileUploader;
 
   constructor(
     private readonly services: MediaSessionServices,
@@ -51,7 +50,6 @@ export class MediaSession {
       attachmentDirectory,
       MAX_ATTACHMENT_CACHE_BYTES,
     );
-    this.immediateUploader = new FileUploader(services.mediaStore, this.localFiles.directory);
   }
 
   /** Call it once the drafts and syncQueue have loaded. */
@@ -80,11 +78,6 @@ export class MediaSession {
     return 'path' in location
       ? this.localFiles.directory.getUri(location.path)
       : this[cacheName].getUri(location);
-  }
-
-  /** Uploads outside the queue, on any network. A call after a failure continues where it stopped. */
-  uploadFiles(files: readonly AnyFile[]): Promise<MediaReference[]> {
-    return this.immediateUploader.uploadAndSubmit(files, async (media) => media);
   }
 
   /** Uploads the files of a queued operation, and resolves to the result of submit. */
