@@ -1,12 +1,10 @@
 import { MemoryServer } from '@/demo/backend/MemoryServer';
 import { createDemoBackendServices, createDemoPersistentServices } from '@/demo/createDemoServices';
 import { createSampleServer, createSampleSetupWrites } from '@/demo/sampleData/createSampleServer';
-import { SAMPLE_PROVIDER_ID } from '@/demo/sampleData/provider';
 import { sampleUserByRole } from '@/demo/sampleData/users';
 import { createBrowserStandIns } from '@/dev/browserServices';
 import { FakeAuthService } from '@/dev/fakes/FakeAuthService';
 import { FakeNetwork } from '@/dev/fakes/FakeNetwork';
-import { appendPendingEvents } from '@/domain/audit/appendPendingEvents';
 import type { RandomSource } from '@/domain/common/random';
 import { requireDocument } from '@/domain/database/reader';
 import { deleteDocument } from '@/domain/database/writes';
@@ -27,7 +25,6 @@ async function createServer(
     : new MemoryServer(random);
   const { database } = server;
   if (!hasHistory) await database.commitWrites(createSampleSetupWrites(SCENARIO_NOW));
-  await appendPendingEvents(database, SAMPLE_PROVIDER_ID);
   const deletions = database
     .exportWrites()
     .filter(({ collection }) => emptyCollections.includes(collection))

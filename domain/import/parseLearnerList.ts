@@ -12,8 +12,9 @@ const HEADINGS = {
   surname: /^(learner|apprentice|student)?(surname|lastname|familyname|van|isibongo)$/,
   email: /^(learner|apprentice|student)?(email(address)?|epos(adres)?|i?imeyili)$/,
   identityNumber:
-    /^(r?sa|national)?((id|identity)(or)?(passport)?|passport|identiteits)(number|no|nr|nommer)?$/,
-  startDate: /^((start(ing)?|commencement|enroll?ment)date|start|(begin|aanvangs)datum)$/,
+    /^(r?sa|national)?((id|identity)(or)?(passport)?|passport|identiteits|inomboloyomazisi)(number|no|nr|nommer)?$/,
+  startDate:
+    /^((start(ing)?|commencement|enroll?ment)date|start|(begin|aanvangs)datum|usukulokuqala)$/,
 };
 
 /** What people type in an optional cell for which they have no value. */
