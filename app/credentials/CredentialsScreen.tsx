@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/app/navigation/useAppNavigation';
 import { ListScreen } from '@/components/ListScreen';
+import { Text } from '@/components/Text';
 import { useSession } from '@/contexts/SessionContext';
 import { ScanButton } from './ScanButton';
 import { StatementRow } from './StatementRow';
@@ -15,6 +16,11 @@ export function CredentialsScreen(): ReactElement {
     <ListScreen
       title={t('credentials.title')}
       actions={<ScanButton />}
+      header={
+        !!statementsQuery.data?.length && (
+          <Text variant="secondary">{t('credentials.listHint')}</Text>
+        )
+      }
       query={statementsQuery}
       errorTitle={t('credentials.listError')}
       empty={{

@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, Linking, StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
+import { MediaPermissionState } from '@/app/media/MediaPermissionState';
 import { EmptyState } from '@/components/EmptyState';
-import { PermissionDeniedState } from '@/components/PermissionDeniedState';
 import { Text } from '@/components/Text';
 import { useTheme } from '@/components/useTheme';
 import { radii } from '@/config/theme';
@@ -23,14 +23,7 @@ export function QrCodeCamera({ onScan }: { onScan: (text: string) => void }): Re
   }, [refreshPermission]);
 
   if (permission?.status === 'denied') {
-    return (
-      <PermissionDeniedState
-        icon="camera-off-outline"
-        title={t('credentials.scanner.deniedTitle')}
-        message={t('credentials.scanner.deniedMessage')}
-        onOpenSettings={() => void Linking.openSettings()}
-      />
-    );
+    return <MediaPermissionState permission="camera" />;
   }
   if (hasMountError) {
     return (

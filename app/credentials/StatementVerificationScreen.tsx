@@ -22,7 +22,9 @@ function VerificationResult({ result }: { result: StatementVerification }): Reac
         icon="shield-alert-outline"
         tone="error"
         title={t('credentials.verification.notFoundTitle')}
-        message={t('credentials.verification.notFoundMessage')}
+        message={t(
+          isDemo ? 'credentials.scanner.demoMode' : 'credentials.verification.notFoundMessage',
+        )}
       />
     );
   }

@@ -1,6 +1,6 @@
 import type { DocumentReader } from '@/domain/database/reader';
+import type { MediaFile } from '@/domain/media/types';
 import type { User } from '@/domain/people/types';
-import type { MediaCache } from '@/services/media/MediaCache';
 import type { ShareableFile, SharingService } from '@/services/sharing/SharingService';
 
 export interface ExportProgress {
@@ -12,10 +12,11 @@ export interface ExportContext {
   user: User;
   /** Reads from the server as user, so the security rules decide what an export can hold. */
   reader: DocumentReader;
-  mediaCache: Pick<MediaCache, 'readFile'>;
   sharing: SharingService;
   now: Date;
   isDemo: boolean;
+  /** Resolves to a data URI, or to null when file has no picture. */
+  readThumbnail(file: MediaFile): Promise<string | null>;
   /** Throws once the user has cancelled, which ends the task. */
   reportProgress(progress: ExportProgress): void;
 }

@@ -5,6 +5,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useSnackbar } from '@/contexts/SnackbarContext';
 import { getErrorDetails, isSessionError } from '@/domain/common/errors';
+import { readThumbnailDataUri } from '@/services/media/readThumbnailDataUri';
 import type { ExportProgress, ExportTask } from './ExportTask';
 
 export interface ExportState {
@@ -40,10 +41,10 @@ export function useExport(): ExportState {
     const file = await task({
       user,
       reader: session.reader,
-      mediaCache: session.media.cache,
       sharing,
       now: clock.getNow(),
       isDemo,
+      readThumbnail: (mediaFile) => readThumbnailDataUri(session.media.cache, mediaFile),
       reportProgress,
     });
     reportProgress(null);

@@ -1,15 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailRow } from '@/components/DetailRow';
 import { HeroCard } from '@/components/HeroCard';
-import { StatRow } from '@/components/StatRow';
+import { RowGroup } from '@/components/RowGroup';
 import { useFormatters } from '@/components/useFormatters';
 import type { ModuleStanding } from '@/domain/results/moduleStandings';
-
-const NOT_APPLICABLE = '—';
-
-function formatFraction(count: number, totalCount: number): string {
-  return totalCount === 0 ? NOT_APPLICABLE : `${count}/${totalCount}`;
-}
 
 interface ModuleStandingHeaderProps {
   learnerName: string;
@@ -21,8 +16,13 @@ export function ModuleStandingHeader({
   standing,
 }: ModuleStandingHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { formatHours } = useFormatters();
-  const { module, credits, completedLessonCount, competentTaskCount, approvedMinutes } = standing;
+  const { formatDuration } = useFormatters();
+  const { module, credits, approvedMinutes } = standing;
+  const lessons = {
+    completed: standing.completedLessonCount,
+    total: module.publishedLessons.length,
+  };
+  const tasks = { completed: standing.competentTaskCount, total: module.tasks.length };
   return (
     <>
       <HeroCard
@@ -30,22 +30,23 @@ export function ModuleStandingHeader({
         title={module.title}
         subtitle={t('learning.codeAndCredits', { code: module.moduleCode, count: credits })}
       />
-      <StatRow
-        stats={[
-          {
-            label: t('results.module.lessons'),
-            value: formatFraction(completedLessonCount, module.publishedLessons.length),
-          },
-          {
-            label: t('results.module.tasks'),
-            value: formatFraction(competentTaskCount, module.tasks.length),
-          },
-          {
-            label: t('results.module.hours'),
-            value: module.kind === 'workplace' ? formatHours(approvedMinutes) : NOT_APPLICABLE,
-          },
-        ]}
-      />
+      <RowGroup>
+        {lessons.total > 0 && (
+          <DetailRow
+            label={t('results.module.lessons')}
+            value={t('results.module.fraction', lessons)}
+          />
+        )}
+        {tasks.total > 0 && (
+          <DetailRow
+            label={t('results.module.tasks')}
+            value={t('results.module.fraction', tasks)}
+          />
+        )}
+        {module.kind === 'workplace' && (
+          <DetailRow label={t('results.module.hours')} value={formatDuration(approvedMinutes)} />
+        )}
+      </RowGroup>
     </>
   );
 }

@@ -8,7 +8,7 @@ import { sampleLearners, sampleUserByRole } from './users';
 
 const { assessor } = sampleUserByRole;
 const { thandi, ayanda, riaan, lerato, sipho, priya, kagiso, renee } = sampleLearners;
-const { workplaceFundamentals, foundationalConcepts, tools } = sampleModules;
+const { workplaceFundamentals, foundationalConcepts, engineSystems, tools } = sampleModules;
 
 interface ResultOutline extends Omit<ModuleResultInput, 'enrolmentId' | 'moduleId'> {
   learners: User[];
@@ -51,19 +51,26 @@ const RESULT_OUTLINES: ResultOutline[] = [
   },
   {
     ...FIRST_ATTEMPT_COMPETENT,
-    learners: [thandi],
+    learners: [thandi, ayanda, priya, renee],
     module: tools,
     ageDays: 38,
     comment: 'Accurate measurements and safe use of every tool.',
+  },
+  {
+    ...FIRST_ATTEMPT_COMPETENT,
+    learners: [ayanda, lerato],
+    module: engineSystems,
+    ageDays: 30,
+    comment: '',
   },
 ];
 
 /** Each is issued after all of its learner's results. */
 const STATEMENT_OUTLINES = [
   { learner: thandi, ageDays: 35 },
-  { learner: renee, ageDays: 56 },
-  { learner: priya, ageDays: 63 },
-  { learner: ayanda, ageDays: 64 },
+  { learner: renee, ageDays: 36 },
+  { learner: priya, ageDays: 37 },
+  { learner: ayanda, ageDays: 28 },
 ];
 
 export function getSampleStatementId(learner: User): string {

@@ -1,8 +1,22 @@
 import { getSampleStatementId } from '@/demo/sampleData/results';
 import { sampleLearners } from '@/demo/sampleData/users';
+import type { AppDriver } from '../AppDriver';
 import type { Scenario } from '../types';
 
 const STATEMENT_PATH = `statements/${getSampleStatementId(sampleLearners.thandi)}`;
+
+/** Without a BarcodeDetector in the page, expo-camera tries to download one. */
+async function openScanner(app: AppDriver, qrCodeTexts: string[] = []): Promise<void> {
+  const barcodes = qrCodeTexts.map((rawValue) => ({
+    rawValue,
+    format: 'qr_code',
+    boundingBox: {},
+  }));
+  await app.page.addScriptTag({
+    content: `window.BarcodeDetector = class { async detect() { return ${JSON.stringify(barcodes)}; } };`,
+  });
+  await app.tap(app.t('credentials.scanner.title'));
+}
 
 export const scenarios: Scenario[] = [
   {
@@ -26,15 +40,33 @@ export const scenarios: Scenario[] = [
     role: 'learner',
     path: 'credentials',
     async run(app) {
-      await app.page.context().grantPermissions(['camera']);
-      await app.tap(app.t('credentials.scanner.title'));
+      await openScanner(app);
       await app.capture('scanner');
       await app.fill(app.t('credentials.scanner.code'), 'A'.repeat(22));
       await app.tap(app.t('credentials.scanner.submit'));
       await app.capture('not-found');
     },
   },
-  { name: 'scanner-denied', role: 'mentor', path: 'scan' },
+  {
+    name: 'scanner-refused',
+    role: 'learner',
+    path: 'credentials',
+    async run(app) {
+      await openScanner(app, ['https://example.org/statement']);
+      await app.waitForText(app.t('credentials.scanner.refusedTitle'));
+    },
+  },
+  {
+    name: 'scanner-denied',
+    role: 'learner',
+    path: 'credentials',
+    async run(app) {
+      await app.page.addScriptTag({
+        content: `navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('Permission denied'));`,
+      });
+      await openScanner(app);
+    },
+  },
   {
     name: 'assessor',
     role: 'assessor',
