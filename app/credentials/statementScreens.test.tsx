@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { sampleUserByRole } from '@/demo/sampleData/users';
-import { getPdfText } from '@/tests/support/builders/exports';
 import {
   issueTestStatement,
   NOT_YET_COMPETENT,
@@ -13,6 +12,7 @@ import {
   pressDialogButton,
   pressMenuItem,
 } from '@/tests/support/formActions';
+import { getHtmlText } from '@/tests/support/getHtmlText';
 import { startDemo } from '@/tests/support/pages/account';
 import { openOwnStatement, readRenderedQrCode } from '@/tests/support/pages/credentials';
 import { issueStatement, openLearnerResults } from '@/tests/support/pages/results';
@@ -101,7 +101,7 @@ describe('a learner', () => {
     const { goOffline, services } = await renderApp({ user: learner, server });
     await openOwnStatement();
     await goOffline();
-    const text = getPdfText((await sharePdf(services)).content);
+    const text = getHtmlText((await sharePdf(services)).content);
     expect(text).toContain('KM-01 Workplace fundamentals 9 8 Jan 2027 Competent');
     expect(text).toContain(`Scan to verify ${verifyCode}`);
     expect(text).toContain('not an occupational certificate');
@@ -140,6 +140,6 @@ describe('a demo statement', () => {
   it("is marked in its PDF's name and text", async () => {
     const { fileName, content } = await sharePdf(await renderDemoStatement());
     expect(fileName).toBe('demo-statement-of-results-thandi-mokoena-2027-01-08.pdf');
-    expect(getPdfText(content)).toContain('DEMO Demo sample. This is not a real record');
+    expect(getHtmlText(content)).toContain('DEMO Demo sample. This is not a real record');
   });
 });

@@ -36,13 +36,6 @@ export async function runExport(
   return sharing.readFile(file);
 }
 
-export function getPdfText(content: Buffer) {
-  return content
-    .toString()
-    .replace(/<style>.*?<\/style>|<[^>]*>/gs, ' ')
-    .replace(/\s+/g, ' ');
-}
-
 /** Reads a file by the format in docs/exports.md, and keeps the apostrophe of an escaped cell. */
 export function parseCsv(content: Buffer) {
   const options = { delimiter: '\t', header: true, skipEmptyLines: true };
