@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, type RouteProps } from '@/app/navigation/useAppNavigation';
-import { ListRow } from '@/components/ListRow';
+import { EvidenceCard } from '@/app/portfolio/EvidenceCard';
 import { Button } from '@/components/Button';
 import { ListScreen } from '@/components/ListScreen';
 import { QueryFallback } from '@/components/QueryFallback';
@@ -55,6 +55,7 @@ function ModuleAssessment({ summary, standing }: ModuleAssessmentProps): ReactEl
           <SectionHeader title={t('results.module.evidence')} />
         </>
       }
+      layout="cards"
       query={evidenceQuery}
       errorTitle={t('results.module.evidenceError')}
       empty={{
@@ -64,13 +65,7 @@ function ModuleAssessment({ summary, standing }: ModuleAssessmentProps): ReactEl
         message: t('results.module.noEvidenceMessage'),
       }}
       getKey={(evidence) => evidence.id}
-      renderRow={(evidence) => (
-        <ListRow
-          title={evidence.title}
-          subtitle={evidence.task}
-          onPress={() => navigation.navigate('EvidenceDetail', { evidenceId: evidence.id })}
-        />
-      )}
+      renderRow={(evidence) => <EvidenceCard evidence={evidence} />}
     />
   );
 }

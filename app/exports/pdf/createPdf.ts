@@ -64,7 +64,7 @@ function renderDocument(document: PdfDocument, { user, now, isDemo }: ExportCont
           ${aside}
         </section>
         <section class="figures">${figures.map(renderFigure)}</section>
-        ${notice && html`<p class="notice warning">${notice}</p>`} ${body}
+        ${notice && html`<p class="notice info">${notice}</p>`} ${body}
         <footer class="secondary">
           Exported from Khono by ${user.fullName} on ${exportedAt}. Times are South African.
         </footer>

@@ -34,6 +34,14 @@ function getModuleTitle([firstEntry]: ModuleEntries): string {
   return firstEntry.moduleTitle ?? 'No module';
 }
 
+/** By title, with the entries that have no module last. */
+function compareModules(left: ModuleEntries, right: ModuleEntries): number {
+  return (
+    Number(left[0].moduleId === null) - Number(right[0].moduleId === null) ||
+    getModuleTitle(left).localeCompare(getModuleTitle(right))
+  );
+}
+
 const MODULE_COLUMNS: PdfColumn<ModuleEntries>[] = [
   { heading: 'Module', renderCell: getModuleTitle, renderTotal: () => 'Total' },
   {
@@ -92,7 +100,7 @@ function renderEntries(entries: LogEntry[], subject: string): Html[] {
     (left, right) => getStartEpochMs(left) - getStartEpochMs(right),
   );
   const modules = [...groupBy(oldestFirst, (entry) => entry.moduleId).values()].sort(
-    (left, right) => getModuleTitle(left).localeCompare(getModuleTitle(right)),
+    compareModules,
   );
   return [
     renderTable({ title: 'Hours by module', subject, columns: MODULE_COLUMNS, rows: modules }),

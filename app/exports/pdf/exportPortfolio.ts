@@ -1,14 +1,14 @@
+import { describeFiles } from '@/app/portfolio/describeFiles';
 import { groupBy } from '@/domain/common/arrays';
 import { AppError } from '@/domain/common/errors';
 import { formatAssessor, OUTCOME_CHIPS } from '@/domain/credentials/statementHtml';
 import { requireDocument } from '@/domain/database/reader';
 import { html, type Html } from '@/domain/exports/html';
 import { buildEnrolmentEvidenceQuery } from '@/domain/exports/queries';
-import { getFileKind } from '@/domain/media/fileTypes';
 import type { Evidence } from '@/domain/portfolio/types';
 import type { ShareableFile } from '@/services/sharing/SharingService';
 import type { ExportContext } from '../ExportTask';
-import { englishFormatters } from '../exportText';
+import { englishFormatters, translateToEnglish } from '../exportText';
 import { readRecords } from '../readRecords';
 import { createPdf, type LabelledValue } from './createPdf';
 import { readEnrolmentDetails, type EnrolmentReference } from './readEnrolmentDetails';
@@ -18,9 +18,7 @@ import { renderLines, renderTable, type PdfColumn } from './renderTable';
 const { formatTimestampDate } = englishFormatters;
 
 function describeVersion({ version, media, submittedAt }: Evidence): string {
-  const files = media.some((file) => getFileKind(file) === 'video')
-    ? 'Video'
-    : `Photos: ${media.length}`;
+  const files = describeFiles(media, translateToEnglish);
   return `Version ${version} · ${files} · ${formatTimestampDate(submittedAt)}`;
 }
 

@@ -45,7 +45,7 @@ export async function exportRegister(
           'Sessions included',
           facilitatorId ? `Only those of ${user.fullName}` : 'All facilitators',
         ],
-        ['Key', 'P present · A absent · L late · E excused · – no mark'],
+        ['Key', 'P present · A absent · L late · E excused'],
       ],
       figures: [
         ['Registers taken', removeDuplicates(records.map((record) => record.sessionId)).length],

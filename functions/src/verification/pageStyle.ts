@@ -53,7 +53,10 @@ export const PAGE_STYLE = html`<style>
   }
   .logo {
     flex: none;
-    width: 44px;
+    width: 52px;
+    padding: 5px;
+    border-radius: 12px;
+    background: #ff8a37;
   }
   .line {
     display: flex;

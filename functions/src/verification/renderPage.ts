@@ -23,13 +23,15 @@ const STATUS_BANNERS = {
   unavailable: { title: 'Please try again', tone: 'warning', iconPath: 'M12 7v5l3 2' },
 };
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const dateFormat = new Intl.DateTimeFormat('en-GB', {
   dateStyle: 'long',
   timeZone: 'Africa/Johannesburg',
 });
 
 function formatDate(timestamp: Timestamp): string {
-  return dateFormat.format(new Date(timestamp));
+  return dateFormat.format(new Date(timestamp)).replaceAll(' ', NO_BREAK_SPACE);
 }
 
 function renderBanner(status: PageState['status'], message: string): Html {
@@ -48,13 +50,13 @@ function renderBanner(status: PageState['status'], message: string): Html {
 
 function renderResult(result: StatementResult): Html {
   const credits = `${result.credits} ${result.credits === 1 ? 'credit' : 'credits'}`;
-  return html`<li class="line">
-    <div class="grow">
-      <p class="strong">${result.moduleTitle}</p>
-      <p class="small secondary">${result.moduleCode}</p>
-      <p class="small secondary">${credits} · ${formatDate(result.recordedAt)}</p>
+  return html`<li>
+    <p class="strong">${result.moduleTitle}</p>
+    <p class="small secondary">${result.moduleCode} · ${credits}</p>
+    <div class="detail">
+      <p class="small secondary">${formatDate(result.recordedAt)}</p>
+      ${OUTCOME_CHIPS[result.outcome]}
     </div>
-    ${OUTCOME_CHIPS[result.outcome]}
   </li>`;
 }
 
