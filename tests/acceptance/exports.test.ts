@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { deleteApp } from 'firebase/app';
 import { signInWithCustomToken } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
 import { exportAuditLog } from '@/app/exports/csv/exportAuditLog';
 import { exportCohortAttendance } from '@/app/exports/csv/exportCohortAttendance';
 import { exportCohortHours } from '@/app/exports/csv/exportCohortHours';
@@ -22,6 +23,9 @@ import { addApprovedEntries, runExport } from '@/tests/support/builders/exports'
 import { submitEvidence } from '@/tests/support/builders/portfolio';
 import { scheduleSession, submitMarks } from '@/tests/support/builders/schedule';
 import { createTestServer, NOW } from '@/tests/support/testServer';
+
+// The SDK logs every count query that the rules refuse.
+setLogLevel('silent');
 
 const PROVIDER_ID = randomUUID();
 const DATE_RANGE = { fromDate: '2027-01-01', toDate: '2027-01-08' };
