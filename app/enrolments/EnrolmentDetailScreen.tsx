@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LogbookExportButton } from '@/app/exports/LogbookExportButton';
+import { PortfolioExportButton } from '@/app/exports/PortfolioExportButton';
 import { useAppNavigation, type RouteProps } from '@/app/navigation/useAppNavigation';
 import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
 import { Banner } from '@/components/Banner';
@@ -119,6 +121,11 @@ export function EnrolmentDetailScreen({ route }: RouteProps<'EnrolmentDetail'>):
             <SectionHeader title={t('enrolments.progress')} />
             <EnrolmentProgress enrolment={enrolment} />
             <WorkplaceSection enrolment={enrolment} />
+            <SectionHeader title={t('overview.links.exports.title')} />
+            <RowGroup>
+              <LogbookExportButton variant="row" enrolment={enrolment} />
+              <PortfolioExportButton variant="row" enrolment={enrolment} />
+            </RowGroup>
             <SectionHeader title={t('common.tabs.history')} />
             <EnrolmentHistory changes={enrolment.changes} />
           </>

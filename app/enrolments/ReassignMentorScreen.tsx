@@ -15,7 +15,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { StatusChip } from '@/components/StatusChip';
-import { combineLoadables } from '@/contexts/data/loadables';
+import { combineLoadables, mapLoadable } from '@/contexts/data/loadables';
 import { useDocuments } from '@/contexts/data/useDocuments';
 import {
   listMentorAssignments,
@@ -121,16 +121,21 @@ export function ReassignMentorScreen({ route }: RouteProps<'ReassignMentor'>): R
     enrolments: useDocuments(buildMentorEnrolmentsQuery(mentorId)),
     entries: useDocuments(buildPendingEntriesQuery(mentorId)),
   });
+  const assignmentsQuery = mapLoadable(workloadQuery, ({ enrolments, entries }) =>
+    listMentorAssignments(enrolments, entries),
+  );
   return (
     <QueryScreen
       title={t('enrolments.reassign.title')}
-      query={workloadQuery}
+      query={assignmentsQuery}
       errorTitle={t('enrolments.reassign.loadError')}
     >
-      {({ enrolments, entries }) => (
+      {(assignments) => (
         <ReassignmentForm
+          // Selects every apprentice again when the server's list replaces a different cached one.
+          key={assignments.map(({ enrolmentId }) => enrolmentId).join()}
           mentorId={mentorId}
-          assignments={listMentorAssignments(enrolments, entries)}
+          assignments={assignments}
         />
       )}
     </QueryScreen>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/app/navigation/useAppNavigation';
+import { NotificationBell } from '@/app/notifications/NotificationBell';
 import { HeroScreen } from '@/components/HeroScreen';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
@@ -50,11 +51,12 @@ export function OverviewScreen(): ReactElement {
   return (
     <HeroScreen
       title={overview?.provider.name ?? t('common.tabs.overview')}
+      actions={<NotificationBell />}
       hero={
         overview && (
           <StatRow
             stats={TOTAL_NAMES.map((name) => ({
-              label: t(`overview.totals.${name}`),
+              label: t(`overview.totals.${name}`, { count: overview.totals[name] }),
               value: formatCount(overview.totals[name]),
             }))}
           />

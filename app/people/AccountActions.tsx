@@ -40,7 +40,7 @@ function ChangeRoleRow({ user }: UserProps): ReactElement {
     <AccountActionRow
       icon="account-switch-outline"
       title={title}
-      subtitle={t(`people.roleDescriptions.${user.role}`)}
+      subtitle={t('people.actions.setUserRole.subtitle')}
       isPending={isPending}
       onPress={changeRole}
     />

@@ -14,7 +14,8 @@ import { PersonRow } from './PersonRow';
 
 interface PersonPickerSheetProps {
   title: string;
-  personRole: Role;
+  /** Without it, the sheet lists every user, deactivated ones included. */
+  personRole?: Role;
   excludedIds?: string[];
   onSelect: (user: User) => void;
   /** Also called after a selection. */
@@ -33,7 +34,7 @@ export function PersonPickerSheet({
   const [typedText, setTypedText] = useState('');
   const searchText = useDebouncedValue(typedText);
   const peopleQuery = usePagedDocuments(
-    buildPeopleQuery({ role: personRole, active: true, searchText }),
+    buildPeopleQuery({ role: personRole, active: personRole ? true : undefined, searchText }),
   );
   const canLoadMore = peopleQuery.hasNextPage && !peopleQuery.isFetchingNextPage;
 

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
@@ -6,7 +7,6 @@ import { createId } from '@/domain/common/random';
 import { iteratePages } from '@/domain/database/reader';
 import { MAX_RETRY_USER_COUNT } from '@/domain/people/invitations';
 import { buildIncompleteAccountsQuery } from '@/domain/people/queries';
-import { useMutation } from '@tanstack/react-query';
 
 /** Retries every incomplete account, a page at a time, so accounts that fail again block no others. */
 export function useRetryAllAccounts(): { retryAll: () => void; isPending: boolean } {

@@ -42,6 +42,12 @@ async function prepareReassignment(
     .filter((entry) => entry.enrolmentId === enrolmentId)
     .map((entry) => ({ ...entry, mentorId: newMentor.id, mentorName: newMentor.fullName }));
   const latestEntry = entries.at(-1);
+  if (!latestEntry && !enrolment.mentorIds.includes(previousMentor.id)) {
+    throw new AppError(
+      'common.conflict',
+      `mentorId ${previousMentor.id} has no work in enrolmentId ${enrolmentId}`,
+    );
+  }
   const details = { mentorName: newMentor.fullName, previousMentorName: previousMentor.fullName };
   return {
     writes: [

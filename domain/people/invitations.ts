@@ -56,7 +56,10 @@ export const retryAccountSetup = defineCommand({
     );
     const incompleteUsers = users.filter((user) => user.accountStatus !== 'ready');
     return {
-      writes: [],
+      // The app reloads the collections that a command writes, and the effects change these users.
+      writes: incompleteUsers.map(({ id, accountStatus }) =>
+        updateDocument('users', id, { accountStatus }),
+      ),
       auditEntries: incompleteUsers.map((user) =>
         createUserAuditEntry('people.setup_retried', user, { email: user.email }),
       ),
