@@ -71,7 +71,7 @@ export function LessonEditor({ title, module, lesson }: LessonEditorProps): Reac
 
   if (previewValues) {
     return (
-      <Screen title={t('authoring.lesson.preview')} footer={saveButtons}>
+      <Screen key="preview" title={t('authoring.lesson.preview')} footer={saveButtons}>
         <LessonArticle overline={module.title} {...previewValues} />
       </Screen>
     );

@@ -9,6 +9,7 @@ import { StatusChip } from '@/components/StatusChip';
 import { SyncBadge } from '@/components/SyncBadge';
 import { spacing } from '@/config/theme';
 import { useRequiredDocument } from '@/contexts/data/useRequiredDocument';
+import { getErrorDetails } from '@/domain/common/errors';
 import type { Enrolment } from '@/domain/enrolments/types';
 import { listLessonPositions, type LessonPosition } from '@/domain/learning/lessonOrder';
 import { LessonArticle } from './LessonArticle';
@@ -62,6 +63,15 @@ interface LessonReaderProps {
 function LessonReader({ enrolment, learning, position }: LessonReaderProps): ReactElement {
   const { t } = useTranslation();
   const lessonQuery = useRequiredDocument('lessons', position.lesson.id);
+  // The rules refuse a lesson that was unpublished after the module list loaded.
+  if (getErrorDetails(lessonQuery.error).code === 'common.permission_denied') {
+    return (
+      <Screen title={position.module.title}>
+        <UnavailableContentState />
+      </Screen>
+    );
+  }
+
   const isCompleted = learning.completedLessonIds.has(position.lesson.id);
   const completionChips = (
     <Row wrap gap={spacing.small}>

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceCards } from '@/components/ChoiceCards';
-import { FieldMessage } from '@/components/form/FieldMessage';
 import { TextField } from '@/components/form/TextField';
 import type { AssessmentInput } from '@/domain/portfolio/schemas';
 
+/** These fields end the screen, where a message would be out of view, so the footer shows their errors. */
 export function DecisionFields({ control }: { control: Control<AssessmentInput> }): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({
+  const { field, formState } = useController({
     control,
     name: 'outcome',
     rules: { deps: 'comment' },
@@ -34,7 +34,6 @@ export function DecisionFields({ control }: { control: Control<AssessmentInput> 
         value={field.value}
         onChange={field.onChange}
       />
-      <FieldMessage errorMessage={fieldState.error?.message} />
       <TextField
         control={control}
         name="comment"
@@ -42,6 +41,8 @@ export function DecisionFields({ control }: { control: Control<AssessmentInput> 
           isReturning ? 'portfolio.review.requiredComment' : 'portfolio.review.optionalComment',
         )}
         multiline
+        error={!!formState.errors.comment}
+        errorMessage={undefined}
       />
     </>
   );

@@ -5,6 +5,7 @@ import { MediaField } from '@/app/media/MediaField';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
+import { FieldMessage } from '@/components/form/FieldMessage';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { IconButton } from '@/components/IconButton';
@@ -28,7 +29,7 @@ export function EvidenceForm({ initialDraft, programmeId }: EvidenceFormProps): 
   const { form, savedEvidence, saveForm, submitForm, confirmDiscard } =
     useEvidenceForm(initialDraft);
   const { control } = form;
-  const { isSubmitting } = useFormState({ control });
+  const { errors, isSubmitting } = useFormState({ control });
   const { field: filesField, fieldState: filesState } = useController({ control, name: 'files' });
   const moduleId = useWatch({ control, name: 'moduleId' });
   const modulesQuery = useDocuments(buildPublishedModulesQuery(programmeId));
@@ -47,7 +48,14 @@ export function EvidenceForm({ initialDraft, programmeId }: EvidenceFormProps): 
           />
         )
       }
-      footer={<Button label={t('common.submit')} isLoading={isSubmitting} onPress={submitForm} />}
+      footer={
+        <>
+          {Object.keys(errors).length > 0 && (
+            <FieldMessage errorMessage={t('portfolio.form.incomplete')} />
+          )}
+          <Button label={t('common.submit')} isLoading={isSubmitting} onPress={submitForm} />
+        </>
+      }
     >
       <ErrorBanner title={t('portfolio.form.sendError')} error={savedEvidence?.syncItem?.error} />
       {initialDraft.returnComment && (

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, type RouteProps } from '@/app/navigation/useAppNavigation';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { FieldMessage } from '@/components/form/FieldMessage';
 import { useZodForm } from '@/components/form/useZodForm';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
@@ -44,6 +45,7 @@ function EvidenceReview({ evidenceId, isSingleItem }: EvidenceReviewParams): Rea
 
   const { control, handleSubmit } = useZodForm(assessmentInputSchema, { evidenceId, comment: '' });
   const comment = useWatch({ control, name: 'comment' });
+  const { errors } = useFormState({ control });
   const isSubmitted = evidenceQuery.data?.status === 'submitted';
   const { allowLeaving } = useDiscardConfirmation(isSubmitted && comment !== '');
   const { execute, isPending } = useCommand('assessEvidence', {
@@ -69,11 +71,14 @@ function EvidenceReview({ evidenceId, isSingleItem }: EvidenceReviewParams): Rea
       }
       footer={
         canDecide && (
-          <Button
-            label={t(nextEvidence ? 'portfolio.review.saveAndOpenNext' : 'portfolio.review.save')}
-            isLoading={isPending}
-            onPress={handleSubmit((input) => execute(input))}
-          />
+          <>
+            <FieldMessage errorMessage={(errors.outcome ?? errors.comment)?.message} />
+            <Button
+              label={t(nextEvidence ? 'portfolio.review.saveAndOpenNext' : 'portfolio.review.save')}
+              isLoading={isPending}
+              onPress={handleSubmit((input) => execute(input))}
+            />
+          </>
         )
       }
     >

@@ -88,7 +88,7 @@ function listUnsentRows(portfolio: Portfolio): PortfolioRow[] {
   return portfolio.unsentEvidence.map((unsent) => ({
     type: 'unsent',
     unsent,
-    key: unsent.draft.id,
+    key: `unsent/${unsent.draft.id}`,
     moduleId: unsent.draft.moduleId,
     moduleTitle: findModule(portfolio, unsent.draft.moduleId)?.title ?? '',
   }));

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEnqueueUpload } from '@/app/media/useUploads';
@@ -51,6 +52,15 @@ export function useEvidenceForm({
     await removeDraft(initialValues.id);
   }
 
+  // The form is saved before the camera opens, so a cancelled photo would leave a blank draft.
+  const removeBlankDraft = useEffectEvent(() => {
+    const { files, title, task, description } = form.getValues();
+    if (files.length === 0 && !title && !task && !description) {
+      void removeSavedForm();
+    }
+  });
+  useEffect(() => navigation.addListener('beforeRemove', () => removeBlankDraft()), [navigation]);
+
   async function enqueueEvidence({ files, ...input }: EvidenceFormValues): Promise<void> {
     const isQueued = await enqueueUpload({
       entityKind: 'evidence',
@@ -86,10 +96,7 @@ export function useEvidenceForm({
     form,
     savedEvidence,
     saveForm,
-    // The field with the error may be off the screen.
-    submitForm: form.handleSubmit(enqueueEvidence, () =>
-      showMessage(t('portfolio.form.incomplete')),
-    ),
+    submitForm: form.handleSubmit(enqueueEvidence),
     confirmDiscard,
   };
 }
