@@ -35,6 +35,7 @@ export function LessonEditor({ title, module, lesson }: LessonEditorProps): Reac
   const { field: filesField } = useController({ control, name: 'files' });
   const { selectionProps, applyEdit } = useBodyEditor(form);
   const isKeyboardVisible = useIsKeyboardVisible();
+  const [isAddingFiles, setIsAddingFiles] = useState(false);
   const [wasRestored] = useState(lesson.hasUnsavedChanges);
   const [previewValues, setPreviewValues] = useState<LessonFormValues | null>(null);
   // Going back closes the preview first.
@@ -54,7 +55,7 @@ export function LessonEditor({ title, module, lesson }: LessonEditorProps): Reac
           flex={1}
           variant="secondary"
           label={t('authoring.lesson.saveDraft')}
-          isDisabled={isSubmitting}
+          isDisabled={isSubmitting || isAddingFiles}
           onPress={() => saveLesson('draft')}
         />
       )}
@@ -63,7 +64,7 @@ export function LessonEditor({ title, module, lesson }: LessonEditorProps): Reac
         label={t(
           currentStatus === 'published' ? 'authoring.lesson.publishChanges' : 'authoring.publish',
         )}
-        isDisabled={isSubmitting}
+        isDisabled={isSubmitting || isAddingFiles}
         onPress={() => saveLesson('published')}
       />
     </Row>
@@ -83,6 +84,7 @@ export function LessonEditor({ title, module, lesson }: LessonEditorProps): Reac
         <IconButton
           icon="eye-outline"
           label={t('authoring.lesson.preview')}
+          isDisabled={isAddingFiles}
           onPress={() => setPreviewValues(form.getValues())}
         />
       }
@@ -118,6 +120,7 @@ export function LessonEditor({ title, module, lesson }: LessonEditorProps): Reac
         ownerId={lesson.content.id}
         files={filesField.value}
         onChange={filesField.onChange}
+        onBusyChange={setIsAddingFiles}
       />
     </Screen>
   );

@@ -16,7 +16,7 @@ interface ModuleRowProps {
 export function ModuleRow({ module, menu, onPress }: ModuleRowProps): ReactElement {
   const { t } = useTranslation();
   const subtitleParts = [
-    t('learning.codeAndCredits', { code: module.moduleCode, count: module.credits }),
+    t('authoring.creditCount', { count: module.credits }),
     t('authoring.lessonCount', { count: module.publishedLessons.length }),
   ];
   return (
@@ -27,6 +27,7 @@ export function ModuleRow({ module, menu, onPress }: ModuleRowProps): ReactEleme
           tone={isPublished(module) ? 'primary' : 'neutral'}
         />
       }
+      overline={module.moduleCode}
       title={module.title}
       subtitle={subtitleParts.join(' · ')}
       action={menu}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MediaField } from '@/app/media/MediaField';
@@ -31,6 +31,7 @@ export function EvidenceForm({ initialDraft, programmeId }: EvidenceFormProps): 
   const { control } = form;
   const { errors, isSubmitting } = useFormState({ control });
   const { field: filesField, fieldState: filesState } = useController({ control, name: 'files' });
+  const [isAddingFiles, setIsAddingFiles] = useState(false);
   const moduleId = useWatch({ control, name: 'moduleId' });
   const modulesQuery = useDocuments(buildPublishedModulesQuery(programmeId));
   const modules = modulesQuery.data ?? [];
@@ -53,7 +54,12 @@ export function EvidenceForm({ initialDraft, programmeId }: EvidenceFormProps): 
           {Object.keys(errors).length > 0 && (
             <FieldMessage errorMessage={t('portfolio.form.incomplete')} />
           )}
-          <Button label={t('common.submit')} isLoading={isSubmitting} onPress={submitForm} />
+          <Button
+            label={t('common.submit')}
+            isLoading={isSubmitting}
+            isDisabled={isAddingFiles}
+            onPress={submitForm}
+          />
         </>
       }
     >
@@ -71,6 +77,7 @@ export function EvidenceForm({ initialDraft, programmeId }: EvidenceFormProps): 
         ownerId={initialDraft.id}
         files={filesField.value}
         onChange={filesField.onChange}
+        onBusyChange={setIsAddingFiles}
         onBeforePick={saveForm}
         errorMessage={filesState.error?.message}
       />

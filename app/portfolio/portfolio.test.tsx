@@ -81,6 +81,14 @@ describe('capture form', () => {
     expect(screen.getByText('Tick the box to confirm that this is your own work.')).toBeVisible();
   });
 
+  it('disables Submit while a photo is being added', async () => {
+    const { services } = await openPortfolio();
+    jest.spyOn(services.filePicker, 'takePhoto').mockReturnValue(new Promise(() => {}));
+    await pressButton('Capture');
+    await pressButton('Take photo');
+    expect(await screen.findByRole('button', { name: 'Submit', disabled: true })).toBeVisible();
+  });
+
   it('submits a typed task', async () => {
     await openPortfolio();
     await fillEvidenceForm();
