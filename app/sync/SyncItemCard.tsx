@@ -39,7 +39,7 @@ const PRESENTATION_BY_KIND: Record<SyncEntityKind, EntityPresentation> = {
     icon: 'file-document-outline',
     openEditor: (navigation) => navigation.navigate('Documents'),
   },
-  lesson: { icon: 'paperclip' },
+  lesson: { icon: 'book-edit-outline' },
   lessonProgress: { icon: 'book-open-outline' },
   notification: { icon: 'bell-outline' },
   settings: { icon: 'cog-outline' },
