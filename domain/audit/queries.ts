@@ -1,29 +1,33 @@
 import { addCalendarDays, createTimestamp, type CalendarDate } from '@/domain/common/time';
+import type { PersonReference } from '@/domain/common/types';
 import type { Filter, Query } from '@/domain/database/query';
 
-/** A null field matches every event. Both dates are inclusive. */
+/** Both dates are inclusive. */
+export interface Period {
+  fromDate: CalendarDate;
+  toDate: CalendarDate;
+}
+
+/** A null field matches every event. */
 export interface AuditFilter {
   /** Matches the actor and the person whose record changed. */
-  personId: string | null;
+  person: PersonReference | null;
   entity: string | null;
-  fromDate: CalendarDate | null;
-  toDate: CalendarDate | null;
+  period: Period | null;
 }
 
 /** Newest first. */
-export function buildAuditLogQuery(filter: AuditFilter): Query<'auditEvents'> {
+export function buildAuditLogQuery({ person, entity, period }: AuditFilter): Query<'auditEvents'> {
   const filters: Filter<'auditEvents'>[] = [];
-  if (filter.personId) {
-    filters.push(['personIds', 'array-contains', filter.personId]);
+  if (person) {
+    filters.push(['personIds', 'array-contains', person.id]);
   }
-  if (filter.entity) {
-    filters.push(['entity', '==', filter.entity]);
+  if (entity) {
+    filters.push(['entity', '==', entity]);
   }
-  if (filter.fromDate) {
-    filters.push(['at', '>=', createTimestamp(filter.fromDate)]);
-  }
-  if (filter.toDate) {
-    filters.push(['at', '<', createTimestamp(addCalendarDays(filter.toDate, 1))]);
+  if (period) {
+    filters.push(['at', '>=', createTimestamp(period.fromDate)]);
+    filters.push(['at', '<', createTimestamp(addCalendarDays(period.toDate, 1))]);
   }
   return {
     collection: 'auditEvents',
