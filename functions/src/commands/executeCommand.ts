@@ -7,10 +7,17 @@ import { defineCallable } from '../common/defineCallable';
 import { random } from '../common/random';
 import { SMTP_URL } from '../common/settings';
 
+/** Firestore fails a write whose text has half of a surrogate pair, such as a truncated emoji. */
+function replaceLoneSurrogates(data: unknown): unknown {
+  return JSON.parse(JSON.stringify(data), (_, value: unknown) =>
+    typeof value === 'string' ? value.toWellFormed() : value,
+  );
+}
+
 export const executeCommand = defineCallable({ secrets: [SMTP_URL] }, async (request) => {
   const actor = await authenticateToken(request.auth?.token);
   const now = new Date();
-  return runCommand(request.data, {
+  return runCommand(replaceLoneSurrogates(request.data), {
     database,
     actor,
     now,
