@@ -14,26 +14,41 @@ import { QueryState } from '@/components/QueryState';
 import { RowGroup } from '@/components/RowGroup';
 import { useFormatters } from '@/components/useFormatters';
 import { combineLoadables } from '@/contexts/data/loadables';
+import { useRequiredDocument } from '@/contexts/data/useRequiredDocument';
+import { useToday } from '@/contexts/useNow';
 import { calculateAttendance } from '@/domain/attendance/calculateAttendance';
+import { listDocumentRequirements } from '@/domain/documents/documentStatus';
 import type { Enrolment } from '@/domain/enrolments/types';
+import type { Provider } from '@/domain/people/types';
+import type { ProgressSummary } from '@/domain/progress/types';
 
 export function EnrolmentProgress({ enrolment }: { enrolment: Enrolment }): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const navigation = useAppNavigation();
+  const today = useToday();
   const params = { enrolmentId: enrolment.id };
   const figuresQuery = combineLoadables({
     progress: useProgress(enrolment),
     completion: useCompletion(enrolment),
     hours: useWorkplaceHours(enrolment),
+    provider: useRequiredDocument('providers', enrolment.providerId),
   });
+
+  function describeDocuments(summary: ProgressSummary, provider: Provider): string | undefined {
+    const requirements = listDocumentRequirements(summary, provider.requiredDocumentTypes, today);
+    const verified = requirements.filter(({ status }) => status === 'verified').length;
+    const required = requirements.length;
+    return required > 0 ? t('enrolments.verifiedDocuments', { verified, required }) : undefined;
+  }
+
   return (
     <QueryState
       query={figuresQuery}
       errorTitle={t('enrolments.progressLoadError')}
       hasStaleBanner={false}
     >
-      {({ progress: { summary, programme }, completion, hours }) => (
+      {({ progress: { summary, programme }, completion, hours, provider }) => (
         <>
           <Card>
             <HoursProgress hours={hours} title={t('logbook.workplaceHours')} />
@@ -69,6 +84,7 @@ export function EnrolmentProgress({ enrolment }: { enrolment: Enrolment }): Reac
             <ListRow
               leading={<IconTile icon="file-document-outline" />}
               title={t('enrolments.documents')}
+              subtitle={describeDocuments(summary, provider)}
               onPress={() => navigation.navigate('LearnerDocuments', params)}
             />
           </RowGroup>
