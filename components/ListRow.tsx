@@ -10,13 +10,15 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useHasLargeText } from './useHasLargeText';
 
+const MIN_TEXT_WIDTH = 114;
+
 export interface ListRowProps {
   title: string;
   titleColor?: ColorName;
   overline?: string;
   subtitle?: string;
   leading?: ReactNode;
-  /** Static content at the end of the row; moves under the text at large font sizes. */
+  /** Static content at the end of the row; moves under the text when space is short. */
   trailing?: ReactNode;
   /** A control of its own, rendered outside the row's pressable area. */
   action?: ReactNode;
@@ -50,20 +52,25 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <Stack flex={1} gap={0}>
-        {!!overline && (
-          <Text variant="chip" color="primary">
-            {overline}
+      <Row flex={1} wrap gap={6}>
+        <Stack gap={0} style={[styles.text, hasLargeText && styles.fullWidth]}>
+          {!!overline && (
+            <Text variant="chip" color="primary">
+              {overline}
+            </Text>
+          )}
+          <Text
+            variant="bodyStrong"
+            color={titleColor}
+            numberOfLines={hasLargeText ? undefined : 3}
+          >
+            {title}
           </Text>
-        )}
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={hasLargeText ? undefined : 3}>
-          {title}
-        </Text>
-        {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
-        {!!children && <View style={styles.extra}>{children}</View>}
-        {hasLargeText && !!trailing && <View style={styles.extra}>{trailing}</View>}
-      </Stack>
-      {!hasLargeText && !!trailing && <View style={styles.trailing}>{trailing}</View>}
+          {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
+          {!!children && <View style={styles.extra}>{children}</View>}
+        </Stack>
+        {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+      </Row>
       {isChevronVisible && <Icon name="chevron-right" color="textSecondary" />}
     </>
   );
@@ -86,6 +93,8 @@ export function ListRow({
 const styles = StyleSheet.create({
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   padded: { minHeight: sizes.button, paddingVertical: spacing.gap },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+  fullWidth: { flexBasis: '100%' },
   extra: { marginTop: spacing.tiny, gap: spacing.tiny },
-  trailing: { maxWidth: '45%' },
+  trailing: { maxWidth: '100%' },
 });

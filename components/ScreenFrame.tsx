@@ -1,10 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/config/theme';
 
+import { BottomControlsContext } from './BottomControlsContext';
 import { FLOATING_BUTTON_HEIGHT } from './FloatingButton';
 import { ScrollPaddingContext } from './ScrollPaddingContext';
 import { useTheme } from './useTheme';
@@ -16,15 +18,28 @@ export interface ScreenFrameProps {
   children?: ReactNode;
 }
 
+function useReportedControlsHeight(height: number): void {
+  const navigation = use(NavigationContext);
+  const reportHeight = use(BottomControlsContext);
+  useEffect(() => {
+    if (navigation?.isFocused()) reportHeight?.(height);
+    return navigation?.addListener('focus', () => reportHeight?.(height));
+  }, [height, navigation, reportHeight]);
+}
+
 /** What all screens share: keyboard avoidance, the footer and the floating button. */
 export function ScreenFrame({ footer, floatingButton, children }: ScreenFrameProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const windowHeight = useSafeAreaFrame().height;
   const [frameHeight, setFrameHeight] = useState(windowHeight);
+  const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = use(BottomTabBarHeightContext) ?? insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
   const floatingButtonInset = floatingButton ? FLOATING_BUTTON_HEIGHT + spacing.gap : 0;
+  useReportedControlsHeight(
+    (footer ? footerHeight : bottomInset) + floatingButtonInset - insets.bottom,
+  );
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -45,6 +60,7 @@ export function ScreenFrame({ footer, floatingButton, children }: ScreenFramePro
       </View>
       {!!footer && (
         <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           style={[
             styles.footer,
             {

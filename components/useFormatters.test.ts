@@ -44,9 +44,9 @@ it.each([
   [45, '45 min'],
   [425, '7 h 05'],
   [450, '7 h 30'],
-  [71_040, '1\u00a0184 h'],
-])('formatDuration formats %i minutes as %s', (minutes, expected) => {
-  expect(formatters.formatDuration(minutes)).toBe(expected);
+  [71_040, '1 184 h'],
+])('formatDuration formats %i minutes as %s, with no-break spaces', (minutes, expected) => {
+  expect(formatters.formatDuration(minutes)).toBe(expected.replaceAll(' ', '\u00a0'));
 });
 
 it('formatHours rounds down', () => {

@@ -39,7 +39,7 @@ it('resolves prompt with the trimmed text', async () => {
 it('keeps a prompt open while its text is blank', async () => {
   const onResult = await openDialog(({ prompt }) => prompt(PROMPT_OPTIONS));
   await pressDialogButton('Reject');
-  expect(await screen.findByText('This is required.')).toBeOnTheScreen();
+  expect(await screen.findByText('This is required.')).toBeVisible();
   expect(onResult).not.toHaveBeenCalled();
 });
 

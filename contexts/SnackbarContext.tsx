@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
+import { BottomControlsContext } from '@/components/BottomControlsContext';
 import { Overlay } from '@/components/Overlay';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -13,8 +14,6 @@ import { useRequiredContext } from './useRequiredContext';
 
 const MESSAGE_DURATION_MS = 4000;
 const ERROR_DURATION_MS = 12_000;
-/** Keeps the tab bar, the floating button and a screen's submit bar uncovered. */
-const BOTTOM_OFFSET = 148;
 
 interface ErrorNotice {
   /** Names the action that failed. */
@@ -45,10 +44,11 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
   const getErrorMessage = useErrorMessage();
   const [notice, setNotice] = useState<Notice | null>(null);
   const [snackbars] = useState(() => createSnackbars(setNotice));
+  const [controlsHeight, setControlsHeight] = useState(0);
   const isError = notice !== null && 'error' in notice;
   return (
     <SnackbarContext value={snackbars}>
-      {children}
+      <BottomControlsContext value={setControlsHeight}>{children}</BottomControlsContext>
       {notice && (
         <Overlay>
           <Snackbar
@@ -60,7 +60,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
             }
             // Retry may already have replaced this notice with a newer one.
             onDismiss={() => setNotice((current) => (current === notice ? null : current))}
-            wrapperStyle={styles.wrapper}
+            wrapperStyle={{ bottom: controlsHeight }}
             style={styles.snackbar}
           >
             <Stack gap={0}>
@@ -85,6 +85,5 @@ export function useSnackbar(): Snackbars {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: BOTTOM_OFFSET },
   snackbar: { marginHorizontal: spacing.gutter, borderRadius: radii.control },
 });

@@ -10,7 +10,8 @@ import { Text } from '@/components/Text';
 import { spacing } from '@/config/theme';
 import { ONBOARDING_PAGES, OnboardingIllustration } from './OnboardingIllustration';
 
-const ILLUSTRATION_HEIGHT_RATIO = 0.42;
+/** The illustration takes the height of the window less this. */
+const TEXT_AND_FOOTER_HEIGHT = 470;
 
 export function OnboardingScreen({ onFinish }: { onFinish: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -54,7 +55,7 @@ export function OnboardingScreen({ onFinish }: { onFinish: () => void }): ReactE
                 <Stack
                   aria-hidden
                   justify="center"
-                  style={{ minHeight: height * ILLUSTRATION_HEIGHT_RATIO }}
+                  style={{ minHeight: height - TEXT_AND_FOOTER_HEIGHT }}
                 >
                   <OnboardingIllustration page={page} />
                 </Stack>

@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   dialog: { maxHeight: '90%', borderRadius: radii.tabBar },
   content: { gap: spacing.gap, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
   buttons: { marginTop: spacing.small },
-  button: { flexGrow: 1, minWidth: 100, maxWidth: '100%' },
+  button: { flexGrow: 1, minWidth: 100, paddingHorizontal: spacing.gap, maxWidth: '100%' },
 });
