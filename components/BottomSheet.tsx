@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
 import { Text } from './Text';
+import { useSlideIn } from './useSlideIn';
 import { useTheme } from './useTheme';
 
 interface BottomSheetProps {
@@ -22,6 +23,7 @@ interface BottomSheetProps {
 export function BottomSheet({ title, onDismiss, children }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const translateY = useSlideIn();
   const insets = useSafeAreaInsets();
   return (
     <Overlay>
@@ -32,10 +34,14 @@ export function BottomSheet({ title, onDismiss, children }: BottomSheetProps): R
         style={styles.modal}
         contentContainerStyle={styles.container}
       >
-        <View
+        <Animated.View
           style={[
             styles.sheet,
-            { backgroundColor: colors.surface, paddingBottom: insets.bottom + spacing.gap },
+            {
+              backgroundColor: colors.surface,
+              paddingBottom: insets.bottom + spacing.gap,
+              transform: [{ translateY }],
+            },
           ]}
         >
           <Row>
@@ -45,7 +51,7 @@ export function BottomSheet({ title, onDismiss, children }: BottomSheetProps): R
             <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
           </Row>
           {children}
-        </View>
+        </Animated.View>
       </Modal>
     </Overlay>
   );

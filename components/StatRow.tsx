@@ -25,7 +25,7 @@ export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
             accessible
             aria-label={`${value} ${label}`}
             gap={0}
-            style={{ flexGrow: 1, flexBasis: hasLargeText ? '45%' : 0 }}
+            style={{ flexGrow: 1, flexShrink: 1, flexBasis: hasLargeText ? '45%' : 'auto' }}
           >
             <Text variant="title" color={color} align="center">
               {value}

@@ -174,3 +174,15 @@ describe('emails', () => {
     ]);
   });
 });
+
+it('deletes an abandoned upload', async () => {
+  const expiresAt = createTimestamp('2027-01-07');
+  await server.setDocument('mediaUploads', {
+    id: 'upload-1',
+    providerId: SAMPLE_PROVIDER_ID,
+    confirmedOffset: 0,
+    expiresAt,
+  });
+  await runJobOn('2027-01-08');
+  expect(await server.listDocuments('mediaUploads')).toEqual([]);
+});

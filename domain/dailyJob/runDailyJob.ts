@@ -1,4 +1,5 @@
 import { iteratePages, restrictReaderToProvider } from '@/domain/database/reader';
+import { deleteExpiredUploads } from '@/domain/media/deleteExpiredUploads';
 import { sendClassReminders } from './sendClassReminders';
 import { sendDocumentAlerts } from './sendDocumentAlerts';
 import { sendAuditCheckpoints, sendSignOffDigests } from './sendStaffEmails';
@@ -28,6 +29,7 @@ export async function runDailyJob(environment: DailyJobEnvironment): Promise<voi
       }
     }
   }
+  await deleteExpiredUploads(database, environment.now).catch(reportError);
   if (errors.length > 0) {
     throw new AggregateError(errors, `daily job finished with errorCount ${errors.length}`);
   }
