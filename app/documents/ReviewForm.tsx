@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useFormState, useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ChoiceCards } from '@/components/ChoiceCards';
@@ -8,6 +8,7 @@ import { DateTimeInput } from '@/components/form/DateTimeInput';
 import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { Screen } from '@/components/Screen';
+import { useSnackbar } from '@/contexts/SnackbarContext';
 import { useDiscardConfirmation } from '@/contexts/useDiscardConfirmation';
 import { useToday } from '@/contexts/useNow';
 import { MAX_COMMENT_LENGTH } from '@/domain/common/schemas';
@@ -28,6 +29,7 @@ const DEFAULT_VALUES: ReviewFormValues = { decision: 'verified', expiresOn: null
 
 export function ReviewForm({ document, validityMonths, review }: ReviewFormProps): ReactElement {
   const { t } = useTranslation();
+  const { showMessage } = useSnackbar();
   const today = useToday();
   const { control, handleSubmit, setValue } = useZodForm(
     createReviewFormSchema(validityMonths, today),
@@ -43,6 +45,13 @@ export function ReviewForm({ document, validityMonths, review }: ReviewFormProps
     setValue('expiresOn', calculateDefaultExpiry(date, validityMonths), { shouldValidate: true });
   }
 
+  /** A date field cannot take the focus, so on a small phone its error may be off screen. */
+  function showExpiryError({ expiresOn }: FieldErrors<ReviewFormValues>): void {
+    if (expiresOn?.message) {
+      showMessage(expiresOn.message);
+    }
+  }
+
   const labelGroup = review.hasNextDocument ? 'submitAndContinue' : 'submit';
   return (
     <Screen
@@ -51,7 +60,7 @@ export function ReviewForm({ document, validityMonths, review }: ReviewFormProps
         <Button
           label={t(`documents.review.${labelGroup}.${decision}`)}
           isLoading={review.isSaving}
-          onPress={handleSubmit(review.saveDecision)}
+          onPress={handleSubmit(review.saveDecision, showExpiryError)}
         />
       }
     >

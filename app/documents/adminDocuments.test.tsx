@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { sampleLearners, sampleUserByRole } from '@/demo/sampleData/users';
 import {
   createServerWithDocumentTypes,
@@ -36,9 +36,11 @@ describe('reviewing a document', () => {
     expect(await getDocument()).toMatchObject({ status: 'verified', expiresOn: '2027-12-14' });
   });
 
-  it('asks for a date when the type expires', async () => {
+  it('asks for a missing date under the field and in the snackbar', async () => {
     await pressButton('Verify document');
-    expect(await screen.findByText(/Choose the date it was issued/)).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getAllByText(/Choose the date it was issued/)).toHaveLength(2),
+    );
   });
 
   it('says when the issue date makes the document expired', async () => {

@@ -61,6 +61,7 @@ export function MediaField({ errorMessage, ...options }: MediaFieldProps): React
         isDisabled={capture.isBusy}
         onRemove={capture.removeFile}
       />
+      {capture.deniedPermission && <MediaPermissionState permission={capture.deniedPermission} />}
       {!isFull && (
         <SourceButtons sources={sources} isDisabled={capture.isBusy} onPress={capture.addFrom} />
       )}
@@ -68,7 +69,6 @@ export function MediaField({ errorMessage, ...options }: MediaFieldProps): React
         errorMessage={capture.error ? getErrorMessage(capture.error) : errorMessage}
         hint={capture.isBusy ? t('media.preparing') : limitsHint}
       />
-      {capture.deniedPermission && <MediaPermissionState permission={capture.deniedPermission} />}
       {uploadBytes > 0 && <WifiOnlySwitch uploadBytes={uploadBytes} />}
       {capture.isRecorderOpen && (
         <VideoRecorder

@@ -48,7 +48,7 @@ async function restartSession(user = thandi) {
   await flushPromises();
 }
 
-/** Every fake answers without a timer, so this lets the queue run until it is idle. */
+/** The fakes store chunks without a timer, so this lets the queue send all that it can. */
 function flushPromises() {
   return new Promise((resolve) => setTimeout(resolve));
 }
@@ -101,8 +101,9 @@ describe('a queued upload', () => {
     await enqueueDocument({ name: 'large.pdf', sizeBytes: 20 * CHUNK_BYTES });
     await flushPromises();
     await enqueueDocument();
-    await flushPromises();
-    expect(await listDocuments()).toMatchObject([{ file: { name: 'scan.pdf' } }]);
+    await waitFor(async () =>
+      expect(await listDocuments()).toMatchObject([{ file: { name: 'scan.pdf' } }]),
+    );
   });
 
   it('stops when its item is discarded', async () => {

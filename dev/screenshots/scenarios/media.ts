@@ -1,4 +1,5 @@
 import { sampleDocumentTypes } from '@/demo/sampleData/documents';
+import { sampleUserByRole } from '@/demo/sampleData/users';
 import type { FakeFilePicker } from '@/dev/fakes/FakeFilePicker';
 import { MAX_FILE_BYTES } from '@/domain/media/limits';
 import type { AppDriver } from '../AppDriver';
@@ -12,7 +13,36 @@ async function configurePicker(app: AppDriver, settings: PickerSettings): Promis
   }, settings);
 }
 
+/** Headless Chromium has no camera. A request that stays pending keeps the recorder open. */
+async function stallCameraRequests(app: AppDriver): Promise<void> {
+  await app.page.evaluate(
+    'void (navigator.mediaDevices.getUserMedia = () => new Promise(() => {}))',
+  );
+}
+
 export const scenarios: Scenario[] = [
+  {
+    name: 'capture',
+    role: 'learner',
+    path: 'portfolio',
+    async run(app) {
+      await app.tap(app.t('portfolio.capture'));
+      await stallCameraRequests(app);
+      await app.tap(app.t('media.sources.recorder'));
+      await app.capture('recorder');
+      await app.tap(app.t('common.close'));
+      for (let photoCount = 0; photoCount < 4; photoCount++) {
+        await app.tap(app.t('media.sources.camera'));
+      }
+      await app.page.getByLabel(app.t('media.removePhoto', { number: 4 })).waitFor();
+      await app.capture('photo-grid');
+    },
+  },
+  {
+    name: 'gallery',
+    role: 'assessor',
+    run: (app) => app.tap(sampleUserByRole.learner.fullName),
+  },
   {
     name: 'field',
     role: 'learner',
