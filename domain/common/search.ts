@@ -12,9 +12,14 @@ export function normalizeSearchText(text: string): string {
     .trim();
 }
 
+/** Counts code points, because Firestore refuses half of a surrogate pair. */
+function getPrefix(text: string, length: number): string {
+  return [...text].slice(0, length).join('').trimEnd();
+}
+
 /** Returns the value to look for in a `searchPrefixes` field; empty for blank searchText. */
 export function createSearchTerm(searchText: string): string {
-  return normalizeSearchText(searchText).slice(0, MAX_PREFIX_LENGTH).trimEnd();
+  return getPrefix(normalizeSearchText(searchText), MAX_PREFIX_LENGTH);
 }
 
 /** Returns the prefixes that start at any word, so "mok" and "thandi m" find Thandi Mokoena. */
@@ -22,12 +27,10 @@ export function createSearchPrefixes(...texts: string[]): string[] {
   const phrases = texts.flatMap((text) => {
     const words = normalizeSearchText(text).split(' ');
     return words.map((_, wordIndex) =>
-      words.slice(wordIndex).join(' ').slice(0, MAX_PREFIX_LENGTH),
+      getPrefix(words.slice(wordIndex).join(' '), MAX_PREFIX_LENGTH),
     );
   });
   return removeDuplicates(
-    phrases.flatMap((phrase) =>
-      Array.from(phrase, (_, index) => phrase.slice(0, index + 1).trimEnd()),
-    ),
+    phrases.flatMap((phrase) => Array.from(phrase, (_, index) => getPrefix(phrase, index + 1))),
   );
 }
