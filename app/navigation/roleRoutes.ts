@@ -12,20 +12,20 @@ interface RoleRoute<Name> {
 }
 
 function getRoleRoute<Name extends keyof ParamList>(name: Name): RoleRoute<Name> {
-  const { component, path } = routes[name]!;
+  const { component, path } = routes[name];
   // RouteTable has checked each component against its params, which the navigator supplies.
   return { name, path, component: component as ComponentType };
 }
 
 export function listTabRoutes(role: Role): RoleRoute<TabName>[] {
-  return TAB_NAMES_BY_ROLE[role].filter((name) => routes[name]).map(getRoleRoute);
+  return TAB_NAMES_BY_ROLE[role].map(getRoleRoute);
 }
 
 /** A route that is a tab for one role can be a stack screen for another. */
 export function listStackRoutes(role: Role): RoleRoute<string>[] {
   const tabNames: string[] = TAB_NAMES_BY_ROLE[role];
   return (Object.keys(routes) as (keyof ParamList)[])
-    .filter((name) => routes[name]!.roles.includes(role) && !tabNames.includes(name))
+    .filter((name) => routes[name].roles.includes(role) && !tabNames.includes(name))
     .map(getRoleRoute);
 }
 

@@ -47,7 +47,7 @@ export type ParamList = AccountParamList &
   SignOffParamList &
   SyncParamList;
 
-export const routes: Partial<RouteTable<ParamList>> = {
+export const routes: RouteTable<ParamList> = {
   ...accountRoutes,
   ...attendanceRoutes,
   ...auditRoutes,
