@@ -1,4 +1,4 @@
-import type { AttendanceCounts, AttendanceStatus } from './types';
+import { ATTENDANCE_STATUSES, type AttendanceCounts, type AttendanceStatus } from './types';
 
 export const EMPTY_COUNTS: AttendanceCounts = {
   presentCount: 0,
@@ -34,4 +34,8 @@ export function countStatuses(marks: Pick<StatusChange, 'status'>[]): Attendance
     EMPTY_COUNTS,
     marks.map(({ status }) => ({ previousStatus: null, status })),
   );
+}
+
+export function areCountsEqual(left: AttendanceCounts, right: AttendanceCounts): boolean {
+  return ATTENDANCE_STATUSES.every((status) => left[`${status}Count`] === right[`${status}Count`]);
 }

@@ -42,13 +42,14 @@ describe('editRegister', () => {
     });
   });
 
-  it('audits the reason with the previous and the new status', async () => {
+  it('audits the learner, the reason and both statuses', async () => {
     await editMark();
     const events = await server.listDocuments('pendingAuditEvents');
     expect(
       events.find(({ action }) => action === 'attendance.register_edited').payload,
     ).toMatchObject({
       reason: 'Clinic note',
+      subject: { id: learner.id },
       details: {
         marks: [{ learnerName: learner.fullName, previousStatus: 'absent', status: 'excused' }],
       },

@@ -1,3 +1,4 @@
+import { getAuditSubject } from '@/domain/audit/pendingEvents';
 import type { AuditEntry } from '@/domain/audit/types';
 import type { CommandContext, CommandOutcome } from '@/domain/commands/types';
 import { AppError } from '@/domain/common/errors';
@@ -37,6 +38,7 @@ function createRegisterAuditEntry(
   action: AuditEntry['action'],
   { session, marks, reason }: Submission,
 ): AuditEntry {
+  const [firstMark, ...otherMarks] = marks;
   const auditedMarks = marks.map(({ entry, ...mark }) => ({
     learnerName: entry.learnerName,
     ...mark,
@@ -44,6 +46,7 @@ function createRegisterAuditEntry(
   return {
     ...createSessionAuditEntry(action, session, { marks: auditedMarks }),
     reason: reason ?? undefined,
+    subject: otherMarks.length === 0 ? firstMark && getAuditSubject(firstMark.entry) : undefined,
   };
 }
 

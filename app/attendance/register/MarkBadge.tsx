@@ -15,12 +15,18 @@ export function MarkBadge({ status }: { status: keyof typeof STATUS_STYLES }): R
   const { tone, icon } = STATUS_STYLES[status];
   return (
     <Row
-      gap={spacing.tiny}
+      gap={3}
       justify="center"
       style={[styles.badge, { backgroundColor: colors[`${tone}Fill`] }]}
     >
-      <Icon name={icon} size={18} color={tone} />
-      <Text variant="label" color={tone} style={styles.label}>
+      <Icon name={icon} size={16} color={tone} />
+      <Text
+        variant="label"
+        color={tone}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.label}
+      >
         {t(`attendance.statuses.${status}`)}
       </Text>
     </Row>
@@ -32,7 +38,7 @@ const styles = StyleSheet.create({
     minWidth: 110,
     minHeight: 44,
     marginVertical: -spacing.tiny,
-    paddingHorizontal: 6,
+    paddingHorizontal: spacing.tiny,
     borderRadius: radii.control,
   },
   label: { flexShrink: 1 },
