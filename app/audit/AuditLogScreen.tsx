@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { exportAuditLog } from '@/app/exports/csv/exportAuditLog';
+import { ExportButton } from '@/app/exports/ExportButton';
 import { useAppNavigation } from '@/app/navigation/useAppNavigation';
 import type { EmptyStateProps } from '@/components/EmptyState';
 import { HeroCard } from '@/components/HeroCard';
@@ -36,6 +38,7 @@ export function AuditLogScreen(): ReactElement {
   return (
     <ListScreen
       title={t('audit.log.title')}
+      actions={<ExportButton label={t('audit.log.export')} task={exportAuditLog} />}
       header={
         <>
           <HeroCard

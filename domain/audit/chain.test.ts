@@ -29,6 +29,13 @@ describe('linkEvents', () => {
     expect(secondEvent).toMatchObject({ sequenceNumber: 2, prevHash: firstEvent.hash });
   });
 
+  it('reproduces the example in docs/audit.md', () => {
+    const event = buildPendingEvent(1, { label: 'Muḓau', details: { minutes: 240, date: null } });
+    expect(linkEvents(EMPTY_CHAIN_HEAD, [event])[0].hash).toBe(
+      '8979acc1dbb6829ac2df8668bb592885dc79f445a935b39f45bf1414be68c197',
+    );
+  });
+
   it('sets hash to SHA-256(prevHash + payloadHash + at)', () => {
     const text = `${secondEvent.prevHash}${secondEvent.payloadHash}2027-01-08T07:00:02.000Z`;
     expect(secondEvent.hash).toBe(calculateNodeSha256(text));

@@ -1,7 +1,10 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { updateDocument } from '@/domain/database/writes';
 import { database } from '@/functions/src/common/database';
 import { auth } from '@/functions/src/common/firebase';
 import { getCodeStateReference } from '@/functions/src/signIn/codeStore';
+import { requestSignInCode } from '@/functions/src/signIn/requestSignInCode';
 import { readEmails, readLatestEmail, readOneTimeCode } from '@/tests/support/mailbox';
 import { callFunction } from './support/callables';
 import { callAuthApi, exchangeCustomToken, getPasswordIdToken } from './support/idTokens';
@@ -18,6 +21,22 @@ beforeEach(async () => {
 
 function requestCode() {
   return callFunction('requestSignInCode', {}, idToken);
+}
+
+/** Runs the function in this process, where SMTP_URL can be replaced, and returns its error. */
+async function requestCodeDuringMailOutage() {
+  const mailServer = createServer((socket) => socket.end('421 Service not available\r\n'));
+  await once(mailServer.listen(0, '127.0.0.1'), 'listening');
+  const SMTP_URL = `smtp://127.0.0.1:${mailServer.address().port}`;
+  const environment = jest.replaceProperty(process, 'env', { ...process.env, SMTP_URL });
+  const request = {
+    auth: { token: await auth.verifyIdToken(idToken) },
+    rawRequest: { rawBody: '' },
+  };
+  const error = await requestSignInCode.run(request).catch((requestError) => requestError);
+  environment.restore();
+  mailServer.close();
+  return error;
 }
 
 function verifyCode(code) {
@@ -66,6 +85,13 @@ describe('requestSignInCode', () => {
       status: 429,
       error: { code: 'account.code_resend_limited', params: { seconds: expect.any(Number) } },
     });
+  });
+
+  it('does not count a code that the mail server refused', async () => {
+    expect(await requestCodeDuringMailOutage()).toMatchObject({
+      details: { code: 'common.server' },
+    });
+    expect((await requestCode()).result).toEqual({ resendAfterSeconds: 30 });
   });
 
   it('refuses a learner', async () => {

@@ -27,7 +27,7 @@ async function handleWriteEvent(collection: OwnerCollectionName, event: WriteEve
       throw error;
     }
     // A retry would be refused in the same way.
-    logger.error(`The write to ${event.document} cannot be processed`, error);
+    logger.error(`The write to ${collection}/${document.id} cannot be processed`, error);
   }
 }
 
