@@ -6,18 +6,18 @@ import { pressButton } from '@/tests/support/formActions';
 import { renderApp } from '@/tests/support/renderApp';
 import { createTestServer } from '@/tests/support/testServer';
 
-const { learner, mentor } = sampleUserByRole;
+const { learner, mentor, admin } = sampleUserByRole;
 const SESSION_NOTIFICATION = {
   title: 'Brake systems',
   refCollection: 'sessions',
   refId: 'session-1',
 };
 
-async function openNotifications(notificationFields) {
+async function openNotifications(notificationFields, user = learner) {
   const server = await createTestServer();
   for (const fields of notificationFields)
     await server.setDocument('notifications', buildNotification(fields));
-  const app = await renderApp({ user: learner, server });
+  const app = await renderApp({ user, server });
   await pressButton(/^Notifications/);
   return app;
 }
@@ -75,10 +75,17 @@ it('opens the session of a class reminder', async () => {
   expect(await screen.findByText('Nomsa Zulu')).toBeOnTheScreen();
 });
 
-it('says that the item of a notification is gone', async () => {
-  await openNotifications([SESSION_NOTIFICATION]);
-  await pressButton(/^Unread. Brake systems/);
-  expect(await screen.findByText('This item is no longer available.')).toBeOnTheScreen();
+it.each([
+  ['sessions', learner],
+  ['evidence', learner],
+  ['moduleResults', learner],
+  ['statements', learner],
+  ['logEntries', learner],
+  ['learnerDocuments', admin],
+])('says that a deleted item of %s is gone', async (refCollection, user) => {
+  await openNotifications([{ refCollection, userId: user.id }], user);
+  await pressButton(/^Unread/);
+  expect(await screen.findByText(/is no longer available|is gone/)).toBeOnTheScreen();
 });
 
 it('opens the Sign-off tab from the sign-off request of a mentor', async () => {
