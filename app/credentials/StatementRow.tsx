@@ -23,6 +23,7 @@ export function StatementRow({ statement, hasLearnerName }: StatementRowProps): 
       }
       title={hasLearnerName ? statement.learnerName : t('credentials.statement')}
       subtitle={`${statement.programmeTitle} · ${credits}`}
+      hasChevron={false}
       onPress={() => navigation.navigate('StatementDetail', { statementId: statement.id })}
     >
       <StatementStatusChip statement={statement} />

@@ -1,18 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { OutcomeChip } from '@/app/results/OutcomeChip';
 import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
 import { HeroCard } from '@/components/HeroCard';
-import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
-import { useFormatters } from '@/components/useFormatters';
 import { spacing } from '@/config/theme';
 import { formatAssessor } from '@/domain/credentials/statementHtml';
 import type { PublicStatement } from '@/domain/credentials/types';
+import { StatementResultRow } from './StatementResultRow';
 
 interface StatementViewProps {
   statement: Omit<PublicStatement, 'issuedAt'>;
@@ -23,7 +21,6 @@ interface StatementViewProps {
 /** A statement's content, for its preview, its detail screen and its verification. */
 export function StatementView({ statement, children }: StatementViewProps): ReactElement {
   const { t } = useTranslation();
-  const { formatTimestampDate } = useFormatters();
   const level = t('results.nqfLevel', { level: statement.nqfLevel });
   return (
     <>
@@ -45,21 +42,9 @@ export function StatementView({ statement, children }: StatementViewProps): Reac
         detail={t('results.credits', { count: statement.creditsEarned })}
       />
       <RowGroup>
-        {statement.results.map(
-          ({ moduleId, moduleCode, moduleTitle, credits, outcome, recordedAt }) => (
-            <ListRow
-              key={moduleId}
-              title={moduleTitle}
-              subtitle={t('learning.codeAndCredits', { code: moduleCode, count: credits })}
-              trailing={
-                <View style={styles.outcome}>
-                  <OutcomeChip outcome={outcome} />
-                  <Text variant="caption">{formatTimestampDate(recordedAt)}</Text>
-                </View>
-              }
-            />
-          ),
-        )}
+        {statement.results.map((result) => (
+          <StatementResultRow key={result.moduleId} result={result} />
+        ))}
       </RowGroup>
       <SectionHeader title={t('results.details')} />
       <RowGroup>
@@ -88,5 +73,4 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: 0,
     borderTopRightRadius: 0,
   },
-  outcome: { alignItems: 'flex-end', alignSelf: 'flex-start', gap: 2 },
 });

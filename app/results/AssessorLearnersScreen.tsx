@@ -32,6 +32,7 @@ export function AssessorLearnersScreen(): ReactElement {
         leading={<Avatar name={enrolment.learnerName} />}
         title={enrolment.learnerName}
         subtitle={`${enrolment.programmeTitle} · ${enrolment.cohortName}`}
+        hasChevron={false}
         onPress={() => navigation.navigate('LearnerResults', { enrolmentId: enrolment.id })}
       >
         {programme && (

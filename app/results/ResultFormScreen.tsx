@@ -2,20 +2,22 @@ import type { ReactElement } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, type RouteProps } from '@/app/navigation/useAppNavigation';
+import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChoiceCards } from '@/components/ChoiceCards';
 import { FieldMessage } from '@/components/form/FieldMessage';
 import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
+import { ListRow } from '@/components/ListRow';
 import { QueryState } from '@/components/QueryState';
+import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { useCommand } from '@/contexts/data/useCommand';
 import { useSnackbar } from '@/contexts/SnackbarContext';
 import { useDiscardConfirmation } from '@/contexts/useDiscardConfirmation';
 import { moduleResultSchema } from '@/domain/results/schemas';
 import { OUTCOMES } from '@/domain/results/types';
-import { ModuleStandingHeader } from './ModuleStandingHeader';
 import { OUTCOME_APPEARANCES } from './OutcomeChip';
 import { useModuleStanding } from './useLearnerResults';
 
@@ -53,9 +55,15 @@ export function ResultFormScreen({ route }: RouteProps<'ResultForm'>): ReactElem
         />
       }
     >
-      <QueryState query={standingQuery} errorTitle={t('results.loadError')} skeletonRowCount={2}>
+      <QueryState query={standingQuery} errorTitle={t('results.loadError')} skeletonRowCount={1}>
         {({ summary, standing }) => (
-          <ModuleStandingHeader learnerName={summary.learnerName} standing={standing} />
+          <RowGroup>
+            <ListRow
+              leading={<Avatar name={summary.learnerName} />}
+              title={summary.learnerName}
+              subtitle={`${standing.module.moduleCode} ${standing.module.title}`}
+            />
+          </RowGroup>
         )}
       </QueryState>
       <ChoiceCards

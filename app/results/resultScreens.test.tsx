@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { sampleModules } from '@/demo/sampleData/modules';
 import { sampleUserByRole } from '@/demo/sampleData/users';
 import { submitTestEntry } from '@/tests/support/builders/logbook';
+import { submitEvidence } from '@/tests/support/builders/portfolio';
 import { NOT_YET_COMPETENT, recordTestResult } from '@/tests/support/builders/results';
 import { chooseOption, fillField, pressButton } from '@/tests/support/formActions';
 import {
@@ -40,6 +41,13 @@ describe("an assessor's Learners tab", () => {
     await server.runCommand(mentor, 'approveLogEntries', { entryIds: [entry.id] });
     await renderLearnerResults();
     expect(await screen.findByRole('button', { name: /Routine services.*4 h/ })).toBeOnTheScreen();
+  });
+
+  it("lists a module's evidence", async () => {
+    await submitEvidence(server, { title: 'Rear pad replacement' });
+    await renderLearnerResults();
+    await pressButton(/Brake systems.*1 to assess/);
+    expect(await screen.findByText('Rear pad replacement')).toBeOnTheScreen();
   });
 
   it('adds the credits of a competent result', async () => {

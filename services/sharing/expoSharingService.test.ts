@@ -29,9 +29,11 @@ describe('expoSharingService', () => {
     );
   });
 
-  it('writes the chunks in order over an earlier file with the same fileName', async () => {
-    await expoSharingService.createCsvFile('hours.csv', createChunks(9));
-    const { uri } = await expoSharingService.createCsvFile('hours.csv', createChunks(1, 2, 3));
+  it('keeps the chunks of two concurrent files with one fileName apart and in order', async () => {
+    const [{ uri }] = await Promise.all([
+      expoSharingService.createCsvFile('hours.csv', createChunks(1, 2, 3)),
+      expoSharingService.createCsvFile('hours.csv', createChunks(8, 9)),
+    ]);
     expect([...(await new File(uri).bytes())]).toEqual([1, 2, 3]);
   });
 

@@ -8,12 +8,16 @@ const UTI_BY_MIME_TYPE = {
   'text/csv': 'public.comma-separated-values-text',
 };
 
+let createdFileCount = 0;
+
 function getExportDirectory(): Directory {
   return new Directory(Paths.cache, 'exports');
 }
 
+/** Uses a directory per file, because a cancelled export may still write to the same fileName. */
 function createEmptyFile(fileName: string): File {
-  const file = new File(getExportDirectory(), fileName);
+  createdFileCount += 1;
+  const file = new File(getExportDirectory(), String(createdFileCount), fileName);
   file.create({ intermediates: true, overwrite: true });
   return file;
 }

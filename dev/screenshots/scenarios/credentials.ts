@@ -25,6 +25,7 @@ async function openScanner(app: AppDriver, qrCodeTexts: string[] = []): Promise<
     format: 'qr_code',
     boundingBox: {},
   }));
+  await app.page.context().grantPermissions(['camera']);
   await app.page.addScriptTag({
     content: `window.BarcodeDetector = class { async detect() { return ${JSON.stringify(barcodes)}; } };`,
   });
