@@ -28,7 +28,7 @@ describe('Credential QR', () => {
     const pageText = getHtmlText(await response.text());
     expect(pageText).toContain('Valid statement');
     expect(pageText).toContain(learner.fullName);
-    expect(pageText).toMatch(/Brake systems PM-10 5 credits \d+ \w+ \d+ Competent/);
+    expect(pageText).toMatch(/Brake systems PM-10 · 5 credits \d+ \w+ \d+ Competent/);
   });
 
   it('verifies the same statement inside the app', async () => {
