@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { detect } from 'chardet';
+import { analyse } from 'chardet';
 import { decode } from 'iconv-lite';
 import { parse } from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
@@ -12,6 +12,8 @@ import {
 import type { Sheet, SheetRow } from '@/domain/import/types';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+/** The encodings of South African files. chardet can rank another one first for a short list. */
+const ENCODING_PATTERN = /^(ASCII|UTF-.+|ISO-8859-1|windows-1252)$/;
 const TEXT_EXTENSIONS = ['.csv', '.tsv', '.txt'];
 /** One more than a valid file can have, which is enough to refuse a longer file. */
 const MAX_SHEET_ROW_COUNT = MAX_PREAMBLE_ROW_COUNT + MAX_IMPORT_ROW_COUNT + 1;
@@ -38,7 +40,8 @@ function parseDelimitedText(text: string, delimiter: string): Sheet {
 
 /** Returns one sheet per delimiter. Only the right one has a header, whatever precedes it. */
 function readTextSheets(content: Buffer): Sheet[] {
-  const text = decode(content, detect(content) ?? 'utf8').replace(/\r\n?/g, '\n');
+  const encoding = analyse(content).find(({ name }) => ENCODING_PATTERN.test(name));
+  const text = decode(content, encoding?.name ?? 'utf8').replace(/\r\n?/g, '\n');
   return DELIMITERS.filter((delimiter) => text.includes(delimiter)).map((delimiter) =>
     parseDelimitedText(text, delimiter),
   );
