@@ -1,7 +1,6 @@
 import { hashKey, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import type { Unsubscribe } from '@/domain/common/types';
-import type { DataListener } from '@/services/database/Database';
+import { watchWithRestart, type Watch } from '@/services/database/listeners';
 
 export interface ReadOptions {
   /** Keeps the result current with a snapshot listener. */
@@ -17,7 +16,7 @@ export interface LiveUpdates<Data> {
   queryKey: QueryKey;
   /** What watch listens to. The listener restarts when it changes by value. */
   target: unknown;
-  watch(listener: DataListener<Data>): Unsubscribe;
+  watch: Watch<Data>;
   applyData(data: Data): void;
 }
 
@@ -25,12 +24,15 @@ export interface LiveUpdates<Data> {
 export function useLiveUpdates<Data>(updates: LiveUpdates<Data> | null): void {
   const queryClient = useQueryClient();
   const listenerKey = updates && hashKey([updates.queryKey, updates.target]);
-  const startListener = useEffectEvent(() =>
-    updates?.watch({
+  const startListener = useEffectEvent(() => {
+    if (!updates) {
+      return undefined;
+    }
+    return watchWithRestart(updates.watch, {
       onData: updates.applyData,
       // The reload fails for the same reason, which puts the error on the screen.
       onError: () => void queryClient.invalidateQueries({ queryKey: updates.queryKey }),
-    }),
-  );
+    });
+  });
   useEffect(() => startListener(), [listenerKey]);
 }

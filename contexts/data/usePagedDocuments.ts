@@ -2,8 +2,8 @@ import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import type { PagedLoadable } from '@/components/Loadable';
 import { useSession } from '@/contexts/SessionContext';
 import type { CollectionName, DocumentOf } from '@/domain/database/collections';
-import { getNextCursor, PAGE_SIZE, type Cursor, type Query } from '@/domain/database/query';
-import { PERSISTED_QUERY_META } from '@/services/cache/queryOptions';
+import type { Query } from '@/domain/database/query';
+import { createPagedOptions, getFirstPageQuery } from '@/services/cache/queryOptions';
 import { useLiveRows } from './useLiveRows';
 import type { ReadOptions } from './useLiveUpdates';
 
@@ -13,8 +13,8 @@ export function usePagedDocuments<Collection extends CollectionName>(
   { isLive, cacheKey }: ReadOptions = {},
 ): PagedLoadable<DocumentOf<Collection>> {
   const { reader, queryClient } = useSession().session;
-  const pageQuery: Query<Collection> = { limit: PAGE_SIZE, ...query };
-  const queryKey = [query.collection, 'pages', cacheKey ?? query];
+  const options = createPagedOptions(reader, query, cacheKey);
+  const { queryKey } = options;
 
   function applyFirstPage(rows: DocumentOf<Collection>[]): void {
     const pageCount = queryClient.getQueryData<InfiniteData<unknown>>(queryKey)?.pages.length ?? 0;
@@ -26,16 +26,11 @@ export function usePagedDocuments<Collection extends CollectionName>(
     }
   }
 
-  useLiveRows(isLive ? { queryKey, query: pageQuery, applyRows: applyFirstPage } : null);
+  useLiveRows(
+    isLive ? { queryKey, query: getFirstPageQuery(query), applyRows: applyFirstPage } : null,
+  );
   const { data, error, dataUpdatedAt, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } =
-    useInfiniteQuery({
-      queryKey,
-      queryFn: ({ pageParam }) =>
-        reader.listDocuments({ ...pageQuery, startAfter: pageParam ?? undefined }),
-      initialPageParam: null as Cursor | null,
-      getNextPageParam: (rows) => getNextCursor(pageQuery, rows),
-      meta: PERSISTED_QUERY_META,
-    });
+    useInfiniteQuery(options);
 
   return {
     data: data?.pages.flatMap((rows) => rows),

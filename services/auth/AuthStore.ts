@@ -6,9 +6,15 @@ import {
   type ErrorDetails,
 } from '@/domain/common/errors';
 import type { Unsubscribe } from '@/domain/common/types';
-import { assertSignInCurrent, isSignInCodeRequired } from '@/domain/people/checkAccess';
+import {
+  assertSignInCurrent,
+  isSignInCodeRequired,
+  type TokenClaims,
+} from '@/domain/people/checkAccess';
 import type { User } from '@/domain/people/types';
+import { logFailure } from '@/services/common/logFailure';
 import { Observable } from '@/services/common/Observable';
+import { waitForData, watchWithRestart, type Watch } from '@/services/database/listeners';
 import type { AppServices } from '@/services/Services';
 import { UserSession } from '@/services/session/UserSession';
 import { StorageNamespace } from '@/services/storage/StorageNamespace';
@@ -21,6 +27,8 @@ export type AuthState =
   | { status: 'signedIn'; user: User; session: UserSession };
 
 const PROFILE_KEY = 'profile';
+/** Holds the user from the start of a sign-out to its end, so that a restart can finish it. */
+const SIGNING_OUT_KEY = 'signingOut';
 
 /** The rules refuse a user's own document only when it is missing or deactivated. */
 function convertProfileError(error: unknown): unknown {
@@ -35,6 +43,7 @@ export class AuthStore extends Observable<AuthState> {
   // A transition reads and writes device storage; two at once could open two sessions.
   private readonly runTransition = createSerialRunner();
   private authUserId: string | null = null;
+  private isSigningOut = false;
   private unsubscribeFromAuth?: Unsubscribe;
   private unsubscribeFromProfile?: Unsubscribe;
 
@@ -46,11 +55,10 @@ export class AuthStore extends Observable<AuthState> {
   /** Opens a returning user's session from the device alone. The server confirms it afterwards. */
   start(): Promise<void> {
     return this.runTransition(async () => {
-      const user = await this.profileStorage.readValue(PROFILE_KEY);
-      if (user) {
-        this.setValue({ status: 'signedIn', user, session: await this.openSession(user) });
-      } else {
-        this.setValue({ status: 'signedOut', reason: null });
+      try {
+        this.setValue(await this.restoreState());
+      } catch (error) {
+        this.setValue({ status: 'signedOut', reason: getErrorDetails(error) });
       }
       this.unsubscribeFromAuth = this.services.auth.onUserChanged((userId) =>
         this.watchUser(userId),
@@ -67,7 +75,16 @@ export class AuthStore extends Observable<AuthState> {
   }
 
   async signIn(email: string, password: string): Promise<void> {
-    await this.loadProfile(await this.services.auth.signIn(email, password));
+    const userId = await this.services.auth.signIn(email, password);
+    // Firebase Auth reports no change when it still holds this user.
+    if (userId !== this.authUserId) {
+      this.watchUser(userId);
+    }
+    const [user, claims] = await Promise.all([
+      waitForData(this.createProfileWatch(userId)),
+      this.services.auth.getClaims(),
+    ]);
+    await this.applySignIn(user, claims);
   }
 
   sendPasswordReset(email: string): Promise<void> {
@@ -79,19 +96,64 @@ export class AuthStore extends Observable<AuthState> {
   }
 
   async verifySignInCode(code: string): Promise<void> {
-    await this.loadProfile(await this.services.auth.verifySignInCode(code));
+    await this.services.auth.verifySignInCode(code);
+    // A code works once, so no request that can fail follows it.
+    const user = this.getUser();
+    if (user) {
+      await this.applyProfile(user);
+    }
   }
 
   /** Clears cached server data. The user's queue and drafts stay for their next sign-in. */
   async signOut(reason: ErrorDetails | null = null): Promise<void> {
     this.stopWatchingUser();
+    this.isSigningOut = true;
     const localSignOut = this.runTransition(async () => {
+      const user = this.getUser();
       const session = this.getSession();
-      await this.profileStorage.removeValue(PROFILE_KEY);
+      if (user) {
+        await logFailure(
+          'Storing the sign-out',
+          this.profileStorage.writeValue(SIGNING_OUT_KEY, user),
+        );
+      }
+      await this.removeStoredUser(PROFILE_KEY);
       this.setValue({ status: 'signedOut', reason });
+      this.isSigningOut = false;
       await session?.closeAndClearCache();
     });
-    await Promise.all([localSignOut, this.services.auth.signOut()]);
+    await Promise.all([localSignOut, this.signOutOfFirebase()]);
+  }
+
+  private async restoreState(): Promise<AuthState> {
+    const signingOutUser = await this.profileStorage.readValue(SIGNING_OUT_KEY);
+    if (signingOutUser) {
+      void this.signOutOfFirebase();
+      await this.removeStoredUser(PROFILE_KEY);
+      await UserSession.clearCachedData(this.services, signingOutUser);
+      return { status: 'signedOut', reason: null };
+    }
+    const user = await this.profileStorage.readValue(PROFILE_KEY);
+    return user
+      ? { status: 'signedIn', user, session: await this.openSession(user) }
+      : { status: 'signedOut', reason: null };
+  }
+
+  /** Firebase Auth first finishes restoring its user, which takes up to 60 s on a stalled network. */
+  private signOutOfFirebase(): Promise<void> {
+    const signOut = this.services.auth
+      .signOut()
+      .then(() => this.runTransition(() => this.removeStoredUser(SIGNING_OUT_KEY)));
+    return logFailure('Signing out of Firebase Auth', signOut);
+  }
+
+  private removeStoredUser(key: string): Promise<void> {
+    return logFailure(`Removing key ${key}`, this.profileStorage.removeValue(key));
+  }
+
+  private getUser(): User | undefined {
+    const state = this.getValue();
+    return 'user' in state ? state.user : undefined;
   }
 
   private getSession(): UserSession | undefined {
@@ -104,13 +166,15 @@ export class AuthStore extends Observable<AuthState> {
   }
 
   private handleError(error: unknown): void {
-    if (isSessionError(error)) {
+    // A sign-out fails the requests in progress, and their errors must not replace its reason.
+    if (isSessionError(error) && !this.isSigningOut) {
       void this.signOut(getErrorDetails(error));
     }
   }
 
   private stopWatchingUser(): void {
     this.unsubscribeFromProfile?.();
+    this.unsubscribeFromProfile = undefined;
     this.authUserId = null;
   }
 
@@ -118,30 +182,38 @@ export class AuthStore extends Observable<AuthState> {
     this.stopWatchingUser();
     this.authUserId = userId;
     void this.runTransition(async () => {
-      const state = this.getValue();
-      if ('user' in state && state.user.id !== this.authUserId) {
+      const user = this.getUser();
+      if (user && user.id !== this.authUserId) {
         void this.signOut({ code: 'common.unauthenticated', params: {} });
       }
     });
-    if (userId) {
-      this.unsubscribeFromProfile = this.services.database.watchDocument('users', userId, {
-        onData: (user) => this.applyProfile(user).catch((error) => this.handleError(error)),
-        onError: (error) => this.handleError(convertProfileError(error)),
-      });
+    if (!userId) {
+      return;
     }
+    const onError = (error: unknown): void => {
+      if (userId === this.authUserId) {
+        this.handleError(error);
+      }
+    };
+    this.unsubscribeFromProfile = watchWithRestart(this.createProfileWatch(userId), {
+      onData: (user) => this.applyProfile(user).catch(onError),
+      onError,
+    });
   }
 
-  /** Unlike the listener, rejects when the server is unreachable, so that the form can offer Retry. */
-  private async loadProfile(userId: string): Promise<void> {
-    try {
-      await this.applyProfile(await this.services.database.getDocument('users', userId));
-    } catch (error) {
-      throw convertProfileError(error);
-    }
+  private createProfileWatch(userId: string): Watch<User | null> {
+    return ({ onData, onError }) =>
+      this.services.database.watchDocument('users', userId, {
+        onData,
+        onError: (error) => onError(convertProfileError(error)),
+      });
   }
 
   private async applyProfile(user: User | null): Promise<void> {
-    const claims = await this.services.auth.getClaims();
+    await this.applySignIn(user, await this.services.auth.getClaims());
+  }
+
+  private async applySignIn(user: User | null, claims: TokenClaims): Promise<void> {
     assertSignInCurrent(user, claims);
     await this.runTransition(async () => {
       if (user.id !== this.authUserId) {
@@ -150,11 +222,12 @@ export class AuthStore extends Observable<AuthState> {
       if (isSignInCodeRequired(user, claims)) {
         this.getSession()?.close();
         this.setValue({ status: 'codeRequired', user });
+        await this.removeStoredUser(PROFILE_KEY);
         return;
       }
       const session = this.getSession() ?? (await this.openSession(user));
       this.setValue({ status: 'signedIn', user, session });
-      await this.profileStorage.writeValue(PROFILE_KEY, user);
+      await logFailure('Storing the profile', this.profileStorage.writeValue(PROFILE_KEY, user));
     });
   }
 }

@@ -14,6 +14,9 @@ import type { AuthService } from './AuthService';
 
 export function createFirebaseAuthService(connection: FirebaseConnection): AuthService {
   const { auth } = connection;
+  // A code works once, so Retry reuses its token when the sign-in that followed it failed.
+  let unusedToken: { code: string; customToken: string } | null = null;
+
   return {
     onUserChanged: (listener) => onAuthStateChanged(auth, (user) => listener(user?.uid ?? null)),
 
@@ -29,7 +32,10 @@ export function createFirebaseAuthService(connection: FirebaseConnection): AuthS
       return user.uid;
     },
 
-    signOut: () => signOut(auth),
+    signOut() {
+      unusedToken = null;
+      return signOut(auth);
+    },
 
     async sendPasswordReset(email) {
       try {
@@ -45,12 +51,18 @@ export function createFirebaseAuthService(connection: FirebaseConnection): AuthS
     requestSignInCode: () => callFunction(connection, 'requestSignInCode', {}),
 
     async verifySignInCode(code) {
-      const { customToken } = await callFunction<{ customToken: string }>(
-        connection,
-        'verifySignInCode',
-        { code },
+      if (unusedToken?.code !== code) {
+        const { customToken } = await callFunction<{ customToken: string }>(
+          connection,
+          'verifySignInCode',
+          { code },
+        );
+        unusedToken = { code, customToken };
+      }
+      const { user } = await awaitFirebaseRequest(
+        signInWithCustomToken(auth, unusedToken.customToken),
       );
-      const { user } = await awaitFirebaseRequest(signInWithCustomToken(auth, customToken));
+      unusedToken = null;
       return user.uid;
     },
   };

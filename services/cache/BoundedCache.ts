@@ -47,10 +47,22 @@ export class BoundedCache<Value> {
         return;
       }
       this.index = [...this.listOtherEntries(key), { key, length }];
-      await this.evictExcessEntries();
+      while (sumBy(this.index, (entry) => entry.length) > MAX_CACHE_LENGTH) {
+        await this.removeOldestEntry();
+      }
       await this.indexStorage.writeValue(INDEX_KEY, this.index);
       await this.valueStorage.writeValue(key, value);
     });
+  }
+
+  /** Most recently used first. */
+  listKeys(): string[] {
+    return this.index.map((entry) => entry.key).reverse();
+  }
+
+  /** Resolves to false when the cache is empty. */
+  evictOldestValue(): Promise<boolean> {
+    return this.runSerially(() => this.removeOldestEntry());
   }
 
   clear(): Promise<void> {
@@ -64,15 +76,13 @@ export class BoundedCache<Value> {
     return this.index.filter((entry) => entry.key !== key);
   }
 
-  private async evictExcessEntries(): Promise<void> {
-    let excessLength = sumBy(this.index, (entry) => entry.length) - MAX_CACHE_LENGTH;
-    for (const { key, length } of this.index) {
-      if (excessLength <= 0) {
-        return;
-      }
-      await this.valueStorage.removeValue(key);
-      this.index = this.listOtherEntries(key);
-      excessLength -= length;
+  private async removeOldestEntry(): Promise<boolean> {
+    const [entry] = this.index;
+    if (!entry) {
+      return false;
     }
+    await this.valueStorage.removeValue(entry.key);
+    this.index = this.listOtherEntries(entry.key);
+    return true;
   }
 }

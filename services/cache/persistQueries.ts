@@ -1,5 +1,6 @@
 import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import type { Unsubscribe } from '@/domain/common/types';
+import { logFailure } from '@/services/common/logFailure';
 import type { BoundedCache } from './BoundedCache';
 
 export interface CachedQuery {
@@ -25,12 +26,7 @@ async function saveQuery(query: Query, cache: BoundedCache<CachedQuery>): Promis
   const cachedData = isPagedData(data)
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
     : data;
-  try {
-    await cache.writeValue(query.queryHash, { data: cachedData, dataUpdatedAt });
-  } catch {
-    // The phone is full. The cache can be fetched again, and unsent work needs the space.
-    await cache.clear();
-  }
+  await cache.writeValue(query.queryHash, { data: cachedData, dataUpdatedAt });
 }
 
 /** Restores each query with `meta.isPersisted` when it is first used, and saves each of its results. */
@@ -45,7 +41,7 @@ export function persistQueries(
     if (event.type === 'added') {
       void restoreQuery(event.query, cache);
     } else if (event.type === 'updated' && event.action.type === 'success') {
-      void saveQuery(event.query, cache);
+      void logFailure('Caching a query', saveQuery(event.query, cache));
     }
   });
 }

@@ -6,6 +6,7 @@ import { rejectAfterTimeout } from '@/services/common/rejectAfterTimeout';
 const ERROR_CODE_BY_FIREBASE_CODE: Record<string, ErrorCode> = {
   'auth/invalid-credential': 'account.wrong_credentials',
   'auth/invalid-email': 'account.wrong_credentials',
+  'auth/invalid-refresh-token': 'common.unauthenticated',
   'auth/invalid-user-token': 'common.unauthenticated',
   'auth/network-request-failed': 'common.network',
   'auth/too-many-requests': 'common.rate_limited',

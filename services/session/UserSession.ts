@@ -4,8 +4,15 @@ import type { CollectionName } from '@/domain/database/collections';
 import { restrictReaderToProvider, type DocumentReader } from '@/domain/database/reader';
 import type { User } from '@/domain/people/types';
 import { BoundedCache } from '@/services/cache/BoundedCache';
+import { createEvictingStorage } from '@/services/cache/createEvictingStorage';
 import { createQueryClient } from '@/services/cache/createQueryClient';
 import { persistQueries, type CachedQuery } from '@/services/cache/persistQueries';
+import {
+  assertQueriesReachedServer,
+  refreshRecentLists,
+  refreshVisibleQueries,
+} from '@/services/cache/refreshQueries';
+import { logFailure } from '@/services/common/logFailure';
 import { MediaSession } from '@/services/media/MediaSession';
 import type { Services } from '@/services/Services';
 import { DraftStore } from '@/services/storage/DraftStore';
@@ -27,16 +34,24 @@ export class UserSession {
   readonly media: MediaSession;
   private readonly cache: BoundedCache<CachedQuery>;
   private subscriptions: Unsubscribe[] = [];
+  private isClosed = false;
 
   private constructor(
     private readonly services: Services,
     user: User,
     onError: ErrorListener,
   ) {
-    const { clock, database, random, storage } = services;
+    const { clock, database, random } = services;
+    // A request can outlive its session, and its 401 must not end the next user's sign-in.
+    const reportError: ErrorListener = (error) => {
+      if (!this.isClosed) {
+        onError(error);
+      }
+    };
     this.reader = restrictReaderToProvider(database, user.providerId);
-    this.queryClient = createQueryClient(onError);
-    this.cache = new BoundedCache(storage, `cache/${user.id}/`);
+    this.queryClient = createQueryClient(reportError);
+    this.cache = new BoundedCache(services.storage, `cache/${user.id}/`);
+    const storage = createEvictingStorage(services.storage, this.cache);
     this.drafts = new DraftStore(storage, user.id);
     this.preferences = new PreferenceStore(storage, `users/${user.id}`, DEFAULT_USER_PREFERENCES);
     this.media = new MediaSession(services, user.id, this.drafts, this.preferences);
@@ -47,10 +62,10 @@ export class UserSession {
       userId: user.id,
       transport: createSyncTransport(
         services,
-        (collections) => this.refreshCollections(collections),
+        (collections) => this.cacheConfirmedWrite(collections),
         this.media,
       ),
-      onSessionError: onError,
+      onSessionError: reportError,
     });
   }
 
@@ -67,6 +82,11 @@ export class UserSession {
     return session;
   }
 
+  /** Removes the server data of a user who has no open session. */
+  static clearCachedData(services: Services, user: User): Promise<void> {
+    return new UserSession(services, user, () => {}).closeAndClearCache();
+  }
+
   /** Sends what is waiting and reloads what is on screen. The outcome shows whether the phone is offline. */
   synchronize(): Promise<void> {
     this.syncQueue.sendWaitingItems();
@@ -75,25 +95,39 @@ export class UserSession {
 
   /** Resolves once the visible queries on collections have reloaded or failed. */
   refreshCollections(collections: CollectionName[]): Promise<void> {
-    return this.queryClient.invalidateQueries({
-      predicate: ({ queryKey }) => collections.some((collection) => collection === queryKey[0]),
-    });
+    return refreshVisibleQueries(this.queryClient, collections);
   }
 
   close(): void {
+    this.isClosed = true;
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.syncQueue.stop();
     this.queryClient.clear();
   }
 
+  /** The queue and drafts stay. */
   async closeAndClearCache(): Promise<void> {
     this.close();
     const { push, sharing } = this.services;
     await Promise.all([
-      this.cache.clear(),
-      this.media.clearCaches(),
-      push.clearMessages(),
-      sharing.deleteFiles(),
+      logFailure('Clearing the query cache', this.cache.clear()),
+      logFailure('Clearing the media caches', this.media.clearCaches()),
+      logFailure('Clearing notifications', push.clearMessages()),
+      logFailure('Deleting exported files', sharing.deleteFiles()),
     ]);
+  }
+
+  /**
+   * Rejects when the connection is lost before the lists hold a confirmed write. Its item then stays
+   * queued, and so stays visible offline; the server recognises the repeat.
+   */
+  private async cacheConfirmedWrite(collections: CollectionName[]): Promise<void> {
+    // TanStack Query dates errors by the system clock.
+    const startedAt = Date.now();
+    await this.refreshCollections(collections);
+    if (!this.isClosed) {
+      await refreshRecentLists(this, this.cache.listKeys(), collections);
+    }
+    assertQueriesReachedServer(this.queryClient, collections, startedAt);
   }
 }

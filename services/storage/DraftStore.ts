@@ -20,6 +20,10 @@ export class DraftStore extends Observable<StoredDraft[]> {
     this.namespace = new StorageNamespace(storage, `drafts/${userId}/`);
   }
 
+  get hasSkippedDrafts(): boolean {
+    return this.namespace.hasSkippedValues;
+  }
+
   async load(): Promise<void> {
     this.setValue(await this.namespace.readAllValues());
   }

@@ -1,7 +1,7 @@
 import { AppError } from '@/domain/common/errors';
 import type { KeyValueStorage } from './KeyValueStorage';
 
-/** Raise it, and migrate in readValue, when the shape of any persisted value changes. */
+/** Raise it, and migrate in parseValue, when the shape of any persisted value changes. */
 export const SCHEMA_VERSION = 1;
 
 interface StoredValue<Value> {
@@ -9,18 +9,37 @@ interface StoredValue<Value> {
   value: Value;
 }
 
+function parseValue<Value>(json: string): Value {
+  const { schemaVersion, value }: StoredValue<Value> = JSON.parse(json);
+  if (schemaVersion !== SCHEMA_VERSION) {
+    throw new Error(`schemaVersion is ${schemaVersion}, expected ${SCHEMA_VERSION}`);
+  }
+  return value;
+}
+
 /** Versioned JSON values under one key prefix. */
 export class StorageNamespace<Value> {
+  /** True once a read has skipped a stored value. */
+  hasSkippedValues = false;
+
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly keyPrefix: string,
   ) {}
 
-  /** Returns undefined for a missing value, and for one that a later release wrote, which stays stored. */
+  /**
+   * Returns undefined for a missing value. A value that is unreadable, or that a later release
+   * wrote, is skipped in the same way and stays stored.
+   */
   async readValue(key: string): Promise<Value | undefined> {
-    const json = await this.storage.getItem(this.keyPrefix + key);
-    const stored: StoredValue<Value> | null = json === null ? null : JSON.parse(json);
-    return stored?.schemaVersion === SCHEMA_VERSION ? stored.value : undefined;
+    try {
+      const json = await this.storage.getItem(this.keyPrefix + key);
+      return json === null ? undefined : parseValue(json);
+    } catch (error) {
+      console.warn(`Skipped key ${this.keyPrefix}${key}`, error);
+      this.hasSkippedValues = true;
+      return undefined;
+    }
   }
 
   async readAllValues(): Promise<Value[]> {
@@ -48,7 +67,7 @@ export class StorageNamespace<Value> {
     await Promise.all((await this.listKeys()).map((key) => this.removeValue(key)));
   }
 
-  private async listKeys(): Promise<string[]> {
+  async listKeys(): Promise<string[]> {
     const storageKeys = await this.storage.getAllKeys();
     return storageKeys
       .filter((storageKey) => storageKey.startsWith(this.keyPrefix))

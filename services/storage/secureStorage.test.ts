@@ -51,4 +51,11 @@ describe('secureStorage', () => {
     await secureStorage.removeItem(FIREBASE_KEY);
     expect(mockValues.size).toBe(0);
   });
+
+  it('replaces a value that can no longer be read', async () => {
+    await secureStorage.setItem(FIREBASE_KEY, 'old');
+    mockValues.forEach((_, key) => mockValues.set(key, 'unreadable'));
+    await secureStorage.setItem(FIREBASE_KEY, 'new');
+    expect(await secureStorage.getItem(FIREBASE_KEY)).toBe('new');
+  });
 });

@@ -35,6 +35,11 @@ async function readManifest(key: string): Promise<Manifest | null> {
   return json === null ? null : JSON.parse(json);
 }
 
+/** Android throws for a value that it can no longer decrypt, which must not block a new sign-in. */
+function readReplacedManifest(key: string): Promise<Manifest | null> {
+  return readManifest(key).catch(() => null);
+}
+
 async function deleteChunks(key: string, manifest: Manifest | null): Promise<void> {
   const chunkKeys = manifest ? listChunkKeys(key, manifest) : [];
   await Promise.all(chunkKeys.map((chunkKey) => deleteItemAsync(chunkKey)));
@@ -52,7 +57,7 @@ async function readValue(key: string): Promise<string | null> {
 }
 
 async function writeValue(key: string, value: string): Promise<void> {
-  const oldManifest = await readManifest(key);
+  const oldManifest = await readReplacedManifest(key);
   const generation = (oldManifest?.generation ?? 0) + 1;
   const chunks = splitIntoBatches([...value], CHARACTERS_PER_CHUNK);
   await Promise.all(
@@ -66,7 +71,7 @@ async function writeValue(key: string, value: string): Promise<void> {
 }
 
 async function removeValue(key: string): Promise<void> {
-  const manifest = await readManifest(key);
+  const manifest = await readReplacedManifest(key);
   await deleteItemAsync(getManifestKey(key));
   await deleteChunks(key, manifest);
 }

@@ -170,3 +170,26 @@ describe('a 401 with 3 queued items', () => {
     expect([...listQueuedLabels(queue), ...listSentLabels()]).toEqual([]);
   });
 });
+
+describe('faulty storage', () => {
+  it.each([
+    ['is corrupt', '{"schemaVersion":1,"val'],
+    ['a later release wrote', '{"schemaVersion":999,"value":{}}'],
+  ])('does not overwrite an item that %s', async (_, json) => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    await storage.setItem('queue/user1/1', json);
+    await enqueueItem(await startQueue(), 'second');
+    expect(await storage.getItem('queue/user1/1')).toBe(json);
+  });
+
+  it('resumes an upload from progress that could not be stored', async () => {
+    sendItem.mockImplementationOnce(async ({ operation }, { saveOperation }) => {
+      jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
+      await saveOperation({ ...operation, confirmedOffset: 512 });
+      throw createError('common.network');
+    });
+    await enqueueItem(await startQueue(), 'video', { type: 'upload' });
+    await jest.advanceTimersByTimeAsync(1_000);
+    expect(sendItem.mock.lastCall[0].operation.confirmedOffset).toBe(512);
+  });
+});

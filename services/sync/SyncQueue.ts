@@ -6,7 +6,7 @@ import { Observable } from '@/services/common/Observable';
 import type { Services } from '@/services/Services';
 import { StorageNamespace } from '@/services/storage/StorageNamespace';
 import { RetrySchedule } from './RetrySchedule';
-import type { SyncItem, SyncRequest, SyncTransport } from './types';
+import type { SyncItem, SyncOperation, SyncRequest, SyncTransport } from './types';
 
 interface SyncQueueOptions extends Pick<Services, 'clock' | 'random' | 'storage'> {
   userId: string;
@@ -19,8 +19,8 @@ function getEntityKey({ entityKind, entityId }: SyncRequest): string {
 }
 
 /**
- * One user's writes on their way to the server, oldest first. Every change reaches device storage
- * before it shows, and an item leaves only when the server confirms it or its owner discards it.
+ * One user's writes on their way to the server, oldest first. An item reaches device storage
+ * before it shows, and leaves only when the server confirms it or its owner discards it.
  */
 export class SyncQueue extends Observable<SyncItem[]> {
   private readonly itemStorage: StorageNamespace<SyncItem>;
@@ -37,6 +37,10 @@ export class SyncQueue extends Observable<SyncItem[]> {
     this.itemStorage = new StorageNamespace(options.storage, `queue/${options.userId}/`);
   }
 
+  get hasSkippedItems(): boolean {
+    return this.itemStorage.hasSkippedValues;
+  }
+
   async start(): Promise<void> {
     this.setItems(await this.itemStorage.readAllValues());
     this.isRunning = true;
@@ -51,16 +55,15 @@ export class SyncQueue extends Observable<SyncItem[]> {
 
   /** Resolves once the item is stored. It replaces a failed item of the same entity. */
   enqueue(request: SyncRequest): Promise<void> {
-    return this.runStorageChange(() => {
-      const items = this.getValue();
-      const failedItem = items.find(
+    return this.runStorageChange(async () => {
+      const failedItem = this.getValue().find(
         (item) => item.status === 'failed' && getEntityKey(item) === getEntityKey(request),
       );
       return this.saveItem({
         ...request,
         id: createId(this.options.random),
         // The number is the storage key, so a correction replaces the failed item in one write.
-        sequenceNumber: failedItem?.sequenceNumber ?? (items.at(-1)?.sequenceNumber ?? 0) + 1,
+        sequenceNumber: failedItem?.sequenceNumber ?? (await this.getNextSequenceNumber()),
         createdAt: this.options.clock.getNow().toISOString(),
         status: 'waiting',
         error: null,
@@ -115,7 +118,7 @@ export class SyncQueue extends Observable<SyncItem[]> {
     try {
       await this.options.transport.sendItem(item, {
         signal,
-        saveOperation: (operation) => this.updateItem(item.id, { operation }),
+        saveOperation: (operation) => this.saveProgress(item.id, operation),
       });
     } catch (error) {
       if (isTransientError(error) || isSessionError(error)) {
@@ -124,6 +127,20 @@ export class SyncQueue extends Observable<SyncItem[]> {
       return this.updateItem(item.id, { status: 'failed', error: getErrorDetails(error) });
     }
     return this.removeItem(item.id);
+  }
+
+  /** Reads the stored keys, so that a new item never overwrites one that could not be read. */
+  private async getNextSequenceNumber(): Promise<number> {
+    const keys = await this.itemStorage.listKeys();
+    return Math.max(0, ...keys.map(Number)) + 1;
+  }
+
+  /** On a full phone the progress stays in memory, because finishing the upload frees space. */
+  private saveProgress(itemId: string, operation: SyncOperation): Promise<void> {
+    return this.changeItem(itemId, (item) => {
+      const updatedItem = { ...item, operation };
+      return this.saveItem(updatedItem).catch(() => this.setItem(updatedItem));
+    });
   }
 
   private updateItem(itemId: string, changes: Partial<SyncItem>): Promise<void> {
@@ -149,6 +166,10 @@ export class SyncQueue extends Observable<SyncItem[]> {
 
   private async saveItem(item: SyncItem): Promise<void> {
     await this.itemStorage.writeValue(String(item.sequenceNumber), item);
+    this.setItem(item);
+  }
+
+  private setItem(item: SyncItem): void {
     this.setItems([...this.listOtherItems(item), item]);
   }
 
