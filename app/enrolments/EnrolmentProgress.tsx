@@ -68,10 +68,10 @@ export function EnrolmentProgress({ enrolment }: { enrolment: Enrolment }): Reac
               leading={<IconTile icon="calendar-check-outline" />}
               title={t('attendance.title')}
               subtitle={formatPercent(calculateAttendance(summary.attendance).percent, 1)}
-              trailing={summary.isAtRisk && <AtRiskChip />}
-              hasChevron
               onPress={() => navigation.navigate('Attendance', params)}
-            />
+            >
+              {summary.isAtRisk && <AtRiskChip />}
+            </ListRow>
             <ListRow
               leading={<IconTile icon="certificate-outline" />}
               title={t('enrolments.results')}

@@ -87,18 +87,17 @@ function ReassignmentForm({ mentorId, assignments }: ReassignmentFormProps): Rea
             key={enrolmentId}
             title={learnerName}
             subtitle={workplace}
-            trailing={
-              pendingEntryCount > 0 && (
-                <StatusChip
-                  tone="warning"
-                  icon="clock-outline"
-                  label={t('enrolments.reassign.pendingCount', { count: pendingEntryCount })}
-                />
-              )
-            }
             isChecked={selection.field.value.includes(enrolmentId)}
             onChange={(isChecked) => toggleEnrolment(enrolmentId, isChecked)}
-          />
+          >
+            {pendingEntryCount > 0 && (
+              <StatusChip
+                tone="warning"
+                icon="clock-outline"
+                label={t('enrolments.reassign.pendingCount', { count: pendingEntryCount })}
+              />
+            )}
+          </CheckboxRow>
         ))}
       </RowGroup>
       {isPickerOpen && (

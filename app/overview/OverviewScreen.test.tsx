@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { sampleProvider } from '@/demo/sampleData/provider';
 import { sampleUserByRole } from '@/demo/sampleData/users';
 import { MAX_RETRY_USER_COUNT } from '@/domain/people/invitations';
+import type { Provider } from '@/domain/people/types';
 import { inviteTestUser, mockAccountGateway } from '@/tests/support/builders/people';
-import { pressButton } from '@/tests/support/formActions';
+import { fillField, pressButton } from '@/tests/support/formActions';
 import { submitProgrammeForm } from '@/tests/support/pages/programmes';
 import { renderApp } from '@/tests/support/renderApp';
 import { createTestServerWithHistory, TestServer } from '@/tests/support/testServer';
@@ -46,6 +47,37 @@ describe('the overview of a provider in use', () => {
     expect(await screen.findByText('Registers not taken')).toBeOnTheScreen();
     expect(screen.getByText('Learners at risk')).toBeOnTheScreen();
     expect(screen.queryByText('Get set up')).toBeNull();
+  });
+
+  it('limits every query on the provider’s records', async () => {
+    const listDocuments = jest.spyOn(server.database, 'listDocuments');
+    await renderApp({ user: admin, server });
+    await screen.findByText('Needs action');
+    const queries = listDocuments.mock.calls
+      .map(([query]) => query)
+      .filter((query) => query.collection !== 'notifications');
+    expect(queries).not.toHaveLength(0);
+    expect(queries.filter((query) => query.limit === undefined)).toEqual([]);
+  });
+
+  it.each([
+    ['Documents to verify', 'To verify'],
+    ['Registers not taken', 'Registers not taken'],
+    ['Learners at risk', 'Learners at risk'],
+    ['Document types', 'Document types'],
+    ['Exports', 'Exports'],
+  ])('opens the screen of the row %s', async (rowTitle, screenTitle) => {
+    await renderApp({ user: admin, server });
+    await pressButton(new RegExp(rowTitle));
+    expect(await screen.findByRole('heading', { name: new RegExp(screenTitle) })).toBeOnTheScreen();
+  });
+
+  it('shows an edited provider name', async () => {
+    await renderApp({ user: admin, server });
+    await pressButton(/Provider details/);
+    await fillField('Provider name', 'Karoo Skills Centre');
+    await pressButton('Save');
+    expect(await screen.findByRole('heading', { name: 'Karoo Skills Centre' })).toBeOnTheScreen();
   });
 
   it('leads to the reassignment of a deactivated mentor’s entries', async () => {

@@ -22,7 +22,7 @@ interface PersonPickerSheetProps {
   onDismiss: () => void;
 }
 
-/** Searches the active users of one role on the server, since there may be thousands. */
+/** Searches on the server, since a provider may have thousands of users. */
 export function PersonPickerSheet({
   title,
   personRole,

@@ -57,6 +57,22 @@ describe('a rename', () => {
     expect(await listDistinctValues('logEntries', filters, `${role}Name`)).toEqual([expectedName]);
   });
 
+  it.each([
+    ['evidence', 'submitted'],
+    ['learnerDocuments', 'uploaded'],
+  ])('updates learnerName in %s with status %s', async (collection, status) => {
+    const records = await server.listDocuments(collection);
+    const { id, learnerId } = records.find((record) => record.status === status);
+    await editUser(await server.getDocument('users', learnerId), { fullName: NEW_NAME });
+    expect((await server.getDocument(collection, id)).learnerName).toBe(NEW_NAME);
+  });
+
+  it('leaves an issued statement unchanged', async () => {
+    const [statement] = await server.listDocuments('statements');
+    await editUser(await server.getDocument('users', statement.learnerId), { fullName: NEW_NAME });
+    expect(await server.getDocument('statements', statement.id)).toEqual(statement);
+  });
+
   it('updates the mentors of an enrolment', async () => {
     await editUser(mentor, { fullName: NEW_NAME });
     const enrolment = await server.getDocument('enrolments', getSampleEnrolmentId(learner));
