@@ -1,7 +1,7 @@
-import type { Unsubscribe } from '@/domain/common/types';
 import type { LessonProgress } from '@/domain/learning/types';
-import { rejectAfterTimeout } from '@/services/common/rejectAfterTimeout';
+import type { ProgressSummary } from '@/domain/progress/types';
 import type { Database } from '@/services/database/Database';
+import { waitForData } from '@/services/database/listeners';
 
 /**
  * Resolves once the server's trigger has added the lesson to the progress summary. Screens read
@@ -11,20 +11,8 @@ export async function waitForLessonInSummary(
   database: Database,
   { enrolmentId, lessonId }: LessonProgress,
 ): Promise<void> {
-  let unsubscribe: Unsubscribe | undefined;
-  const summaryUpdate = new Promise<void>((resolve, reject) => {
-    unsubscribe = database.watchDocument('progressSummaries', enrolmentId, {
-      onData(summary) {
-        if (summary?.completedLessonIds.includes(lessonId)) {
-          resolve();
-        }
-      },
-      onError: reject,
-    });
-  });
-  try {
-    await rejectAfterTimeout(summaryUpdate);
-  } finally {
-    unsubscribe?.();
-  }
+  await waitForData<ProgressSummary | null>(
+    (listener) => database.watchDocument('progressSummaries', enrolmentId, listener),
+    (summary) => summary?.completedLessonIds.includes(lessonId) ?? false,
+  );
 }

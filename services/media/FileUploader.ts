@@ -10,7 +10,7 @@ import type { MediaStore } from './MediaStore';
 type UploadsByPath = Record<string, UploadState>;
 
 export interface UploadHooks {
-  /** Runs before each request that sends data, and rejects to interrupt the upload. */
+  /** Runs before each request, and rejects to interrupt the upload. */
   assertCanSend(): Promise<void>;
   saveProgress(uploadsByPath: UploadsByPath): Promise<void>;
 }
@@ -74,10 +74,11 @@ export class FileUploader {
       : 0;
     while (confirmedOffset < sizeBytes) {
       await this.saveState(path, { uploadId, confirmedOffset, isComplete: false });
-      await this.hooks.assertCanSend();
       const bytes = await this.directory.readChunk(path, confirmedOffset, CHUNK_BYTES);
+      await this.hooks.assertCanSend();
       confirmedOffset = await this.mediaStore.putChunk(uploadId, confirmedOffset, bytes);
     }
+    await this.hooks.assertCanSend();
     await this.mediaStore.complete(uploadId);
     await this.saveState(path, { uploadId, confirmedOffset, isComplete: true });
     return uploadId;

@@ -2,9 +2,10 @@ import type { RandomSource } from '@/domain/common/random';
 import type { Unsubscribe } from '@/domain/common/types';
 import { listLocalPaths } from '@/domain/media/files';
 import type { LocalFile } from '@/domain/media/types';
-import type { Observable } from '@/services/common/Observable';
+import { logFailure } from '@/services/common/logFailure';
 import type { FileDirectory, FileServices, PickedFile } from '@/services/files/FileServices';
 import type { DraftStore } from '@/services/storage/DraftStore';
+import type { SyncQueue } from '@/services/sync/SyncQueue';
 import type { SyncItem } from '@/services/sync/types';
 import { importPickedFile } from './importPickedFile';
 
@@ -34,7 +35,7 @@ export class LocalFiles {
    * Deletes the files that no draft or queue item names: all of them now, while no form is open,
    * and later those of each item that leaves the queue. Both stores must have loaded.
    */
-  startCleanup(queue: Observable<SyncItem[]>, drafts: DraftStore): Unsubscribe {
+  startCleanup(queue: SyncQueue, drafts: DraftStore): Unsubscribe {
     // A file that cannot be deleted is found again at the next start.
     const deleteUnreferencedFiles = (paths: string[]): Promise<unknown> => {
       // Each area shapes its own drafts, and a path contains a random id, so a text search finds it.
@@ -43,9 +44,13 @@ export class LocalFiles {
       return Promise.allSettled(unreferencedPaths.map((path) => this.directory.deleteFile(path)));
     };
 
-    void this.directory
-      .listFiles()
-      .then((files) => deleteUnreferencedFiles(files.map((file) => file.name)));
+    // A draft or item that could not be read may name any of the files.
+    if (!queue.hasSkippedItems && !drafts.hasSkippedDrafts) {
+      const cleanup = this.directory
+        .listFiles()
+        .then((files) => deleteUnreferencedFiles(files.map((file) => file.name)));
+      void logFailure('Deleting unreferenced files', cleanup);
+    }
 
     let previousItems = queue.getValue();
     return queue.subscribe(() => {

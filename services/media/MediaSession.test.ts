@@ -225,3 +225,14 @@ describe('importing a picked file', () => {
     await expect(session.importFile(pickedFile)).rejects.toMatchObject({ code });
   });
 });
+
+describe('a draft that cannot be read at a restart', () => {
+  it('keeps its files', async () => {
+    const file = await session.importFile(SCAN);
+    await session.drafts.saveDraft('evidence', { id: 'draft1', files: [file] });
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    jest.spyOn(services.storage, 'getItem').mockRejectedValue(new Error('SQLITE_IOERR'));
+    await restartSession();
+    expect(await listLocalFiles()).toHaveLength(1);
+  });
+});
