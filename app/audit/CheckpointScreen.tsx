@@ -34,7 +34,13 @@ export function CheckpointScreen(): ReactElement {
         />
       }
     >
-      <Text variant="secondary">{t('audit.checkpoint.instructions')}</Text>
+      <Stack aria-live="polite">
+        {check.isIdle ? (
+          <Text variant="secondary">{t('audit.checkpoint.instructions')}</Text>
+        ) : (
+          <IntegrityCheckStatus check={check} />
+        )}
+      </Stack>
       <NumberField control={control} name="sequenceNumber" label={t('audit.event.number')} />
       <TextField
         control={control}
@@ -45,7 +51,6 @@ export function CheckpointScreen(): ReactElement {
         autoCorrect={false}
         multiline
       />
-      <Stack aria-live="polite">{!check.isIdle && <IntegrityCheckStatus check={check} />}</Stack>
     </Screen>
   );
 }

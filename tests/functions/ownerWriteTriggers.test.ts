@@ -3,10 +3,13 @@ import { setDocument, updateDocument } from '@/domain/database/writes';
 import { createNotificationWrite } from '@/domain/notifications/createNotificationWrite';
 import { database } from '@/functions/src/common/database';
 import { handleNotificationUpdate } from '@/functions/src/ownerWrites/triggers';
+import { muteErrorLog } from '@/tests/support/muteErrorLog';
 import { createTestProvider } from './support/testProvider';
 import { waitForAuditEvents } from './support/waitUntil';
 
 let provider, learner, enrolment;
+
+beforeAll(muteErrorLog);
 
 beforeEach(async () => {
   provider = await createTestProvider();

@@ -6,12 +6,15 @@ import { auth } from '@/functions/src/common/firebase';
 import { getCodeStateReference } from '@/functions/src/signIn/codeStore';
 import { requestSignInCode } from '@/functions/src/signIn/requestSignInCode';
 import { readEmails, readLatestEmail, readOneTimeCode } from '@/tests/support/mailbox';
+import { muteErrorLog } from '@/tests/support/muteErrorLog';
 import { callFunction } from './support/callables';
 import { callAuthApi, exchangeCustomToken, getPasswordIdToken } from './support/idTokens';
 import { createTestProvider } from './support/testProvider';
 import { waitForAuditEvents, waitUntil } from './support/waitUntil';
 
 let provider, user, idToken;
+
+beforeAll(muteErrorLog);
 
 beforeEach(async () => {
   provider = await createTestProvider();

@@ -1,6 +1,9 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/common/errors';
+import { muteErrorLog } from '@/tests/support/muteErrorLog';
 import { convertToHttpsError } from './httpErrors';
+
+beforeAll(muteErrorLog);
 
 describe('convertToHttpsError', () => {
   it.each([
