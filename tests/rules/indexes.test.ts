@@ -12,7 +12,7 @@ function isRangeFilter([, operator]) {
   return ['<', '<=', '>', '>='].includes(operator);
 }
 
-function getRequiredIndex({ collection, filters, orderBy }) {
+function getRequiredIndex({ collection, filters, orderBy = [] }) {
   const equalityFields = filters
     .filter((filter) => !isRangeFilter(filter))
     .sort(([leftField], [rightField]) => leftField.localeCompare(rightField, 'en'))
@@ -35,11 +35,8 @@ function subtractIndexes(leftIndexes, rightIndexes) {
   );
 }
 
-// Single-field indexes serve a query without an ordering, and one that uses a single field.
-const requiredIndexes = queries
-  .filter((query) => query.orderBy)
-  .map(getRequiredIndex)
-  .filter((index) => index.fields.length > 1);
+// Firestore creates single-field indexes itself.
+const requiredIndexes = queries.map(getRequiredIndex).filter((index) => index.fields.length > 1);
 
 describe('the query cases', () => {
   it('cover every query builder', () => {
