@@ -31,6 +31,9 @@ function matchesFilter(
   operator: FilterOperator,
   expected: FieldValue | FieldValue[],
 ): boolean {
+  if (operator === '==') {
+    return actual === expected;
+  }
   if (Array.isArray(expected)) {
     return operator === 'in' && expected.includes(actual);
   }
@@ -43,20 +46,24 @@ function matchesFilter(
   }
   const comparison = compareValues(actual, expected);
   if (comparison === 0) {
-    return ['==', '<=', '>='].includes(operator);
+    return ['<=', '>='].includes(operator);
   }
   return (comparison < 0 ? ['<', '<='] : ['>', '>=']).includes(operator);
+}
+
+function filterRows<Row extends { id: string }>(rows: Row[], filters: AnyQuery['filters']): Row[] {
+  // From last to first, because the first filter is the providerId, which excludes the fewest rows.
+  return filters.reduceRight(
+    (matchingRows, [field, operator, value]) =>
+      matchingRows.filter((row) => matchesFilter(getFieldValue(row, field), operator, value)),
+    rows,
+  );
 }
 
 export function executeQuery<Row extends { id: string }>(rows: Row[], query: AnyQuery): Row[] {
   const { filters, startAfter, limit } = query;
   const orderings = getTotalOrdering(query);
-  return rows
-    .filter((row) =>
-      filters.every(([field, operator, value]) =>
-        matchesFilter(getFieldValue(row, field), operator, value),
-      ),
-    )
+  return filterRows(rows, filters)
     .map((row) => ({ row, cursor: orderings.map(([field]) => getFieldValue(row, field)) }))
     .filter(({ cursor }) => !startAfter || compareCursors(cursor, startAfter, orderings) > 0)
     .sort((left, right) => compareCursors(left.cursor, right.cursor, orderings))

@@ -47,9 +47,9 @@ export function createSampleSetupWrites(now: Date): Write[] {
 
 /**
  * Replays the sample provider's history up to now through the real commands, so that its summaries,
- * notifications and audit events agree with its records. Demo mode and the emulator seed share it.
+ * notifications and audit events agree with its records. The audit events stay pending.
  */
-export async function createSampleServer(now: Date, random: RandomSource): Promise<MemoryServer> {
+export async function replaySampleHistory(now: Date, random: RandomSource): Promise<MemoryServer> {
   const server = new MemoryServer(random);
   await server.database.commitWrites(createSampleSetupWrites(now));
   const steps = STEP_FACTORIES.flatMap((createSteps) => createSteps(now))
@@ -58,6 +58,12 @@ export async function createSampleServer(now: Date, random: RandomSource): Promi
   for (const step of steps) {
     await step.apply(server);
   }
+  return server;
+}
+
+/** Returns the sample provider with its whole history and its audit chain. */
+export async function createSampleServer(now: Date, random: RandomSource): Promise<MemoryServer> {
+  const server = await replaySampleHistory(now, random);
   await appendPendingEvents(server.database, sampleProvider.id);
   return server;
 }
