@@ -23,7 +23,7 @@ export class TestPhone {
     firestore: new TcpProxy(getPort('firestore')),
     functions: new TcpProxy(getPort('functions')),
   };
-  private readonly keychain = new MemoryStorage();
+  readonly keychain = new MemoryStorage();
   private connection: FirebaseConnection | null = null;
 
   async start() {
