@@ -11,7 +11,7 @@ describe('describeDetails', () => {
   it.each([
     [{ date: '2027-01-07' }, 'Date', '7 Jan 2027'],
     [{ issuedAt: '2027-01-07T22:30:00.000Z' }, 'Issued', '8 Jan 2027, 00:30'],
-    [{ minutes: 450 }, 'Time worked', '7 h 30'],
+    [{ minutes: 450 }, 'Time worked', '7\u00a0h\u00a030'],
     [{ outcome: 'not_yet_competent' }, 'Result', 'Not yet competent'],
     [{ previousRole: 'learner' }, 'Previous role', 'Apprentice'],
     [{ required: false }, 'Required', 'No'],
