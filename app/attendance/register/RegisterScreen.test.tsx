@@ -122,6 +122,14 @@ describe('marking', () => {
     expect(screen.queryByText(ayanda.fullName)).toBeNull();
   });
 
+  it('lists a learner who was enrolled while the register was open once it is submitted', async () => {
+    await renderRegister();
+    await markRestPresent();
+    const [newLearner] = await addLearners(server, 1);
+    await submitRegister();
+    expect(await findMark(newLearner, 'Not marked')).toBeVisible();
+  });
+
   it('keeps unsubmitted marks after a restart', async () => {
     const { restart } = await renderRegister();
     await tapLearner(ayanda);
@@ -144,7 +152,8 @@ describe('offline', () => {
     expect(await screen.findByText('Offline. This register will sync later.')).toBeVisible();
   });
 
-  it('sends a queued register after a restart and a reconnect', async () => {
+  it('sends a queued register of 200 learners after a restart and a reconnect', async () => {
+    await addLearners(server, 192);
     const { goOnline, restart } = await submitOfflineWithAbsence();
     await restart();
     await screen.findByText('Waiting to sync');

@@ -8,6 +8,7 @@ import { listRegisterEntries } from '@/domain/attendance/registerEntries';
 import type { Session } from '@/domain/schedule/types';
 import { useQueuedRegister, type QueuedRegister } from '../useQueuedRegister';
 import { useRegisterRecords } from './useRegisterRecords';
+import { useReloadWhenOutdated } from './useReloadWhenOutdated';
 
 export interface DeviceRegister {
   session: Session;
@@ -21,8 +22,8 @@ export function useRegister(sessionId: string): Loadable<DeviceRegister> {
   const sessionQuery = useSessionDocument(sessionId);
   const rosterQuery = useDocuments(
     sessionQuery.data ? buildRosterQuery(sessionQuery.data.cohortId) : null,
-    { isLive: true },
   );
+  useReloadWhenOutdated(rosterQuery, sessionQuery.data?.registerStatus === 'incomplete');
   const recordsQuery = useRegisterRecords(sessionId, sessionQuery, queued.syncStatus === 'waiting');
   return mapLoadable(
     combineLoadables({ session: sessionQuery, enrolments: rosterQuery, records: recordsQuery }),

@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from 'react';
 import type { Loadable } from '@/components/Loadable';
 import { useDocuments } from '@/contexts/data/useDocuments';
 import { useSession } from '@/contexts/SessionContext';
@@ -7,8 +6,8 @@ import { buildRegisterQuery } from '@/domain/attendance/queries';
 import { isRegisterTaken } from '@/domain/attendance/registerStatus';
 import type { AttendanceRecord } from '@/domain/attendance/types';
 import type { Session } from '@/domain/schedule/types';
+import { useReloadWhenOutdated } from './useReloadWhenOutdated';
 
-/** Reloads when the session's totals differ from the records, which saves a listener on every record. */
 export function useRegisterRecords(
   sessionId: string,
   sessionQuery: Loadable<Session>,
@@ -21,12 +20,7 @@ export function useRegisterRecords(
 
   const isOutdated =
     !!session && !!records && !areCountsEqual(countStatuses(records), session.attendance);
-  const reloadRecords = useEffectEvent(recordsQuery.refetch);
-  useEffect(() => {
-    if (isOutdated) {
-      void reloadRecords();
-    }
-  }, [isOutdated, session]);
+  useReloadWhenOutdated(recordsQuery, isOutdated);
 
   if (session && !isRegisterTaken(session)) {
     // A register that is not taken has no records, so it opens offline without a cached copy of them.
