@@ -17,9 +17,22 @@ describe('toggleInlineFormat', () => {
     ['removes the markers before a full stop', 'Wear **«gloves»**.', 'Wear «gloves».'],
     ['wraps a whole decimal number', 'Set 12«».5 mm', 'Set «**12.5**» mm'],
     ['inserts a selected placeholder between words', 'Wear «»', 'Wear **«text»**'],
+    ['clears a whole phrase from one of its words', '**saf«»ety glasses**', '«safety glasses»'],
+    [
+      'joins two bold words and the text between them',
+      '«**Oil** and **fuel**»',
+      '«**Oil and fuel**»',
+    ],
+    ['clears bold inside italic', '_**glo«»ves**_', '«_gloves_»'],
+    ['clears bold inside brackets', '(**glo«»ves**)', '«(gloves)»'],
     ['wraps each list item', '«- Boots\n- Gloves»', '«- **Boots**\n- **Gloves**»'],
   ])('%s', (_, before, after) => {
     expect(toggleInlineFormat(parseState(before), 'bold', 'text')).toEqual(parseState(after));
+  });
+
+  it('does not take underscores inside a word for italic markers', () => {
+    const { text } = toggleInlineFormat(parseState('«kit_12_b»'), 'italic', 'text');
+    expect(text).toBe('_kit_12_b_');
   });
 });
 

@@ -8,7 +8,11 @@ export interface EditorState {
   selection: TextSelection;
 }
 
-const INLINE_MARKERS = { bold: '**', italic: '_' };
+const INLINE_FORMATS = {
+  bold: { marker: '**', spanPattern: /\*\*(.+?)\*\*/g },
+  // An underscore inside a word, as in an address or a part number, is not a marker.
+  italic: { marker: '_', spanPattern: /\b_(.+?)_\b/g },
+};
 const LINE_FORMATS = {
   heading: { pattern: /^#{1,6} /, createPrefix: () => '## ' },
   bulletList: { pattern: /^[-*+] /, createPrefix: () => '- ' },
@@ -16,7 +20,7 @@ const LINE_FORMATS = {
   note: { pattern: /^> /, createPrefix: () => '> ' },
 };
 
-export type InlineFormat = keyof typeof INLINE_MARKERS;
+export type InlineFormat = keyof typeof INLINE_FORMATS;
 export type LineFormat = keyof typeof LINE_FORMATS;
 
 /** Replaces range with replacement and selects the result. */
@@ -47,16 +51,31 @@ function findSelectedWords(state: EditorState): TextSelection {
   return { start, end: start + words.length };
 }
 
+/** Extends range over each span of format that it overlaps, so that no marker loses its pair. */
+function includeFormattedSpans(
+  text: string,
+  range: TextSelection,
+  format: InlineFormat,
+): TextSelection {
+  const spans = [...text.matchAll(INLINE_FORMATS[format].spanPattern)]
+    .map((match) => ({ start: match.index, end: match.index + match[0].length }))
+    .filter(({ start, end }) => start < range.end && end > range.start);
+  return {
+    start: Math.min(range.start, ...spans.map(({ start }) => start)),
+    end: Math.max(range.end, ...spans.map(({ end }) => end)),
+  };
+}
+
 /** Markdown emphasis cannot span lines, start with a space or contain the line's own prefix. */
-function toggleMarker(line: string, marker: string): string {
+function toggleMarker(line: string, format: InlineFormat): string {
+  const { marker, spanPattern } = INLINE_FORMATS[format];
   const content = removeLinePrefix(line).trim();
   if (content === '') {
     return line;
   }
-  const isMarked = content.startsWith(marker) && content.endsWith(marker);
-  const toggled = isMarked
-    ? content.slice(marker.length, -marker.length)
-    : marker + content + marker;
+  const unmarked = content.replace(spanPattern, '$1');
+  const isMarked = unmarked !== content && !/[a-z\d]/i.test(content.replace(spanPattern, ''));
+  const toggled = isMarked ? unmarked : marker + unmarked + marker;
   const contentIndex = line.lastIndexOf(content);
   return line.slice(0, contentIndex) + toggled + line.slice(contentIndex + content.length);
 }
@@ -72,8 +91,8 @@ export function toggleInlineFormat(
   format: InlineFormat,
   placeholder: string,
 ): EditorState {
-  const marker = INLINE_MARKERS[format];
-  const range = findSelectedWords(state);
+  const { marker } = INLINE_FORMATS[format];
+  const range = includeFormattedSpans(state.text, findSelectedWords(state), format);
   if (range.start === range.end) {
     const start = range.start + marker.length;
     return {
@@ -85,7 +104,7 @@ export function toggleInlineFormat(
   return replaceRange(
     state.text,
     range,
-    lines.map((line) => toggleMarker(line, marker)).join('\n'),
+    lines.map((line) => toggleMarker(line, format)).join('\n'),
   );
 }
 

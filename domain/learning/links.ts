@@ -9,11 +9,13 @@ export function parseLink(typedText: string): string | null {
     // Phone keyboards capitalise the first letter, and Android matches schemes by case.
     return text.replace(/^\w+/, (scheme) => scheme.toLowerCase());
   }
-  if (/^\+?[\d ]{7,}$/.test(text)) {
-    return `tel:${text.replace(/ /g, '')}`;
+  // The 0 in "+27 (0)11" is not dialled after the country code.
+  const phoneNumber = text.replace(/^(\+\d+) ?\(0\)/, '$1').replace(/[\s()-]/g, '');
+  if (/^\+?\d{3,}$/.test(phoneNumber)) {
+    return `tel:${phoneNumber}`;
   }
   if (/^[^\s@/:]+@[\w-]+(\.[\w-]+)+$/.test(text)) {
     return `mailto:${text}`;
   }
-  return /^[\w-]+(\.[\w-]+)+(\/\S*)?$/.test(text) ? `https://${text}` : null;
+  return /^[\w-]+(\.[\w-]+)+([/?#]\S*)?$/.test(text) ? `https://${text}` : null;
 }
