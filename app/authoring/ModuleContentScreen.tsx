@@ -65,7 +65,11 @@ function ModuleSummary({ module }: { module: Module }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canEdit = canEditContent(useSession().user, module);
-  const { statusAction, menuActions, isPending } = useModuleActions(module, navigation.goBack);
+  const { statusAction, menuActions, isPending } = useModuleActions(module, () => {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  });
   return (
     <>
       <RowGroup>

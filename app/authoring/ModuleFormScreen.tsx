@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useFormCommand } from '@/app/admin/useFormCommand';
 import { useAppNavigation, type RouteProps } from '@/app/navigation/useAppNavigation';
 import { Button } from '@/components/Button';
 import { NumberField } from '@/components/form/NumberField';
@@ -9,9 +10,7 @@ import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
-import { useCommand } from '@/contexts/data/useCommand';
 import { useDocuments } from '@/contexts/data/useDocuments';
-import { useDiscardConfirmation } from '@/contexts/useDiscardConfirmation';
 import { useNewId } from '@/contexts/useNewId';
 import { findModuleByCode } from '@/domain/authoring/createModule';
 import { buildProgrammeModulesQuery } from '@/domain/authoring/queries';
@@ -59,23 +58,17 @@ function ModuleForm({ title, id, programmeId, modules }: ModuleFormProps): React
     moduleFieldsSchema,
     storedModule ?? EMPTY_FIELDS,
   );
-  const { allowLeaving } = useDiscardConfirmation(useFormState({ control }).isDirty);
-  const { execute, isPending } = useCommand('saveModule', {
+  const { isDirty } = useFormState({ control });
+  const { execute, isPending } = useFormCommand('saveModule', {
+    isDirty,
     errorTitle: t('authoring.module.saveError'),
-    onSuccess() {
-      allowLeaving();
-      navigation.popTo('ModuleContent', { moduleId: id });
-    },
+    leaveForm: () => navigation.popTo('ModuleContent', { moduleId: id }),
   });
 
   function saveModule(fields: ModuleFields): void {
     const { moduleCode } = fields;
-    if (
-      findModuleByCode(
-        modules.filter((module) => module.id !== id),
-        moduleCode,
-      )
-    ) {
+    const otherModules = modules.filter((module) => module.id !== id);
+    if (findModuleByCode(otherModules, moduleCode)) {
       const message = t('authoring.errors.duplicate_code', { moduleCode });
       setError('moduleCode', { message }, { shouldFocus: true });
     } else {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation, type RouteProps } from '@/app/navigation/useAppNavigation';
+import { useFormCommand } from '@/app/admin/useFormCommand';
+import type { RouteProps } from '@/app/navigation/useAppNavigation';
 import { Button } from '@/components/Button';
 import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
@@ -10,16 +11,13 @@ import { QueryFallback } from '@/components/QueryFallback';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { SwitchRow } from '@/components/SwitchRow';
-import { useCommand } from '@/contexts/data/useCommand';
 import { useRequiredDocument } from '@/contexts/data/useRequiredDocument';
-import { useDiscardConfirmation } from '@/contexts/useDiscardConfirmation';
 import { useNewId } from '@/contexts/useNewId';
 import { documentTypeSchema } from '@/domain/documents/schemas';
 import type { DocumentType } from '@/domain/documents/types';
 
 function DocumentTypeForm({ documentType }: { documentType?: DocumentType }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const newId = useNewId();
   const { id = newId, name = '', required = true, validityMonths = null } = documentType ?? {};
   const { control, handleSubmit, setValue } = useZodForm(documentTypeSchema, {
@@ -29,13 +27,10 @@ function DocumentTypeForm({ documentType }: { documentType?: DocumentType }): Re
     validityMonths,
   });
   const isRequired = useWatch({ control, name: 'required' });
-  const { allowLeaving } = useDiscardConfirmation(useFormState({ control }).isDirty);
-  const saveCommand = useCommand('saveDocumentType', {
+  const { isDirty } = useFormState({ control });
+  const saveCommand = useFormCommand('saveDocumentType', {
+    isDirty,
     errorTitle: t('documents.types.saveError'),
-    onSuccess() {
-      allowLeaving();
-      navigation.goBack();
-    },
   });
 
   return (

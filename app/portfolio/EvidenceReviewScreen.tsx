@@ -53,6 +53,10 @@ function EvidenceReview({ evidenceId, isSingleItem }: EvidenceReviewParams): Rea
     onSuccess() {
       allowLeaving();
       showMessage(t('portfolio.review.saved'));
+      // The assessor may have left the screen during the request.
+      if (!navigation.isFocused()) {
+        return;
+      }
       if (nextEvidence) {
         openReview(nextEvidence);
       } else {

@@ -65,6 +65,21 @@ describe('review', () => {
     expect(screen.queryByRole('radio', { name: 'Competent' })).toBeNull();
   });
 
+  it('stays on the queue when a decision is confirmed after the assessor went back', async () => {
+    const executeCommand = app.server.executeCommand.bind(app.server);
+    let sendResponse;
+    jest.spyOn(app.server, 'executeCommand').mockImplementationOnce(async (...parameters) => {
+      await new Promise((resolve) => (sendResponse = resolve));
+      return executeCommand(...parameters);
+    });
+    await chooseOption('Competent');
+    await pressButton('Save and open next');
+    await pressButton('Back');
+    await act(async () => sendResponse());
+    await screen.findByText('Decision saved');
+    expect(screen.getByText('Evidence queue')).toBeVisible();
+  });
+
   it('keeps the comment when saving fails', async () => {
     await chooseOption('Not yet competent');
     await fillField(COMMENT_LABEL, 'Too dark.');
