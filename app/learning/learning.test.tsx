@@ -40,6 +40,13 @@ describe('My Learning', () => {
     );
   });
 
+  it('counts a lesson that is published while the list is open', async () => {
+    await openLearning();
+    await screen.findByText('0 of 2 lessons');
+    await act(() => saveLesson(server, { title: 'Handbrake' }));
+    expect(await screen.findByText('0 of 3 lessons')).toBeVisible();
+  });
+
   it('continues with the lesson after the completed one', async () => {
     await completeLesson(server, firstLesson);
     await openLearning();

@@ -1,10 +1,9 @@
 import type { Loadable } from '@/components/Loadable';
 import { combineLoadables, mapLoadable } from '@/contexts/data/loadables';
-import { useDocuments } from '@/contexts/data/useDocuments';
 import { useRequiredDocument } from '@/contexts/data/useRequiredDocument';
 import type { Enrolment } from '@/domain/enrolments/types';
-import { buildPublishedModulesQuery } from '@/domain/learning/queries';
 import type { Module } from '@/domain/learning/types';
+import { usePublishedModules } from './usePublishedModules';
 import { useQueuedCompletions } from './useQueuedCompletions';
 
 export interface Learning {
@@ -17,7 +16,7 @@ export interface Learning {
 export function useLearning(enrolment: Enrolment): Loadable<Learning> {
   const queuedLessonIds = useQueuedCompletions(enrolment.id);
   const documentsQuery = combineLoadables({
-    modules: useDocuments(buildPublishedModulesQuery(enrolment.programmeId)),
+    modules: usePublishedModules(enrolment.programmeId),
     summary: useRequiredDocument('progressSummaries', enrolment.id, { isLive: true }),
   });
   return mapLoadable(documentsQuery, ({ modules, summary }) => ({

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { usePublishedModules } from '@/app/learning/usePublishedModules';
 import { MediaField } from '@/app/media/MediaField';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -11,8 +12,8 @@ import { TextField } from '@/components/form/TextField';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useDocuments } from '@/contexts/data/useDocuments';
-import { buildPublishedModulesQuery } from '@/domain/learning/queries';
+import type { Enrolment } from '@/domain/enrolments/types';
+import { getModuleLabel } from '@/domain/logbook/getModuleLabel';
 import { DeclarationField } from './DeclarationField';
 import { TaskField } from './TaskField';
 import { useEvidenceForm } from './useEvidenceForm';
@@ -21,10 +22,10 @@ import type { EvidenceDraft } from './useUnsentEvidence';
 interface EvidenceFormProps {
   /** Read once, when the form mounts. */
   initialDraft: EvidenceDraft;
-  programmeId: string;
+  enrolment: Enrolment;
 }
 
-export function EvidenceForm({ initialDraft, programmeId }: EvidenceFormProps): ReactElement {
+export function EvidenceForm({ initialDraft, enrolment }: EvidenceFormProps): ReactElement {
   const { t } = useTranslation();
   const { form, savedEvidence, saveForm, submitForm, confirmDiscard } =
     useEvidenceForm(initialDraft);
@@ -33,9 +34,10 @@ export function EvidenceForm({ initialDraft, programmeId }: EvidenceFormProps): 
   const { field: filesField, fieldState: filesState } = useController({ control, name: 'files' });
   const [isAddingFiles, setIsAddingFiles] = useState(false);
   const moduleId = useWatch({ control, name: 'moduleId' });
-  const modulesQuery = useDocuments(buildPublishedModulesQuery(programmeId));
+  const modulesQuery = usePublishedModules(enrolment.programmeId);
   const modules = modulesQuery.data ?? [];
   const module = modules.find(({ id }) => id === moduleId);
+  const isEnrolmentActive = enrolment.status === 'active';
   const isResubmission = initialDraft.itemId !== initialDraft.id;
   return (
     <Screen
@@ -57,13 +59,17 @@ export function EvidenceForm({ initialDraft, programmeId }: EvidenceFormProps): 
           <Button
             label={t('common.submit')}
             isLoading={isSubmitting}
-            isDisabled={isAddingFiles}
+            isDisabled={isAddingFiles || !isEnrolmentActive}
             onPress={submitForm}
           />
         </>
       }
     >
-      <ErrorBanner title={t('portfolio.form.sendError')} error={savedEvidence?.syncItem?.error} />
+      {isEnrolmentActive ? (
+        <ErrorBanner title={t('portfolio.form.sendError')} error={savedEvidence?.syncItem?.error} />
+      ) : (
+        <Banner tone="warning" message={t('home.errors.enrolment_not_active')} />
+      )}
       {initialDraft.returnComment && (
         <Banner
           tone="warning"
@@ -89,14 +95,14 @@ export function EvidenceForm({ initialDraft, programmeId }: EvidenceFormProps): 
           onRetry={modulesQuery.refetch}
         />
       )}
+      {modulesQuery.data?.length === 0 && (
+        <Banner tone="info" message={t('learning.emptyMessage')} />
+      )}
       <SelectField
         control={control}
         name="moduleId"
         label={t('portfolio.form.module')}
-        options={modules.map(({ id, moduleCode, title }) => ({
-          value: id,
-          label: `${moduleCode} ${title}`,
-        }))}
+        options={modules.map((option) => ({ value: option.id, label: getModuleLabel(option) }))}
         onValueChange={() =>
           module?.tasks.includes(form.getValues('task')) && form.setValue('task', '')
         }

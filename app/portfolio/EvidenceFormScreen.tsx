@@ -64,7 +64,7 @@ export function EvidenceFormScreen({ route }: RouteProps<'EvidenceForm'>): React
     const draft = savedDraft ?? newDraft;
     // The sync screen and notifications also open evidence of the learner's other enrolments.
     const enrolment = enrolments?.find(({ id }) => id === draft.enrolmentId) ?? currentEnrolment;
-    return <EvidenceForm initialDraft={draft} programmeId={enrolment.programmeId} />;
+    return <EvidenceForm initialDraft={draft} enrolment={enrolment} />;
   }
 
   if (returnedEvidenceId && !returnedEvidence) {

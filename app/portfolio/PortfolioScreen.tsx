@@ -61,7 +61,8 @@ function EvidenceList({ enrolment }: { enrolment: Enrolment }): ReactElement {
           {portfolio && (
             <PortfolioFilters portfolio={portfolio} value={filter} onChange={setFilter} />
           )}
-          {!rowsQuery.data &&
+          {filter === 'all' &&
+            !rowsQuery.data &&
             unsentEvidence.map((unsent) => (
               <UnsentEvidenceCard key={unsent.draft.id} {...unsent} />
             ))}
@@ -76,7 +77,7 @@ function EvidenceList({ enrolment }: { enrolment: Enrolment }): ReactElement {
         action: isEmpty ? captureAction : undefined,
       }}
       getKey={(row) => row.key}
-      getSectionTitle={(row) => row.moduleTitle || t('portfolio.noModule')}
+      getSectionTitle={(row) => row.moduleLabel || t('portfolio.noModule')}
       getSectionDetail={([row]) => describeTaskCoverage(row.moduleId)}
       renderRow={(row) => <PortfolioRowCard row={row} />}
     />

@@ -8,6 +8,7 @@ import { useFormatters } from '@/components/useFormatters';
 import { sizes } from '@/config/theme';
 import { useSession } from '@/contexts/SessionContext';
 import { useNow } from '@/contexts/useNow';
+import { getEvidenceModuleLabel } from '@/domain/portfolio/getEvidenceModuleLabel';
 import type { Evidence } from '@/domain/portfolio/types';
 import { EvidenceContent } from './EvidenceContent';
 
@@ -23,7 +24,7 @@ export function SubmittedEvidence({ evidence }: { evidence: Evidence }): ReactEl
   const adjacentVersion = evidence.isLatestVersion ? version - 1 : version + 1;
   const bylineParts = [
     ...(learnerId === user.id ? [] : [evidence.learnerName]),
-    `${evidence.moduleCode} ${evidence.moduleTitle}`,
+    getEvidenceModuleLabel(evidence),
     formatTimeAgo(evidence.submittedAt, now),
   ];
   return (

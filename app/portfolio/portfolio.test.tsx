@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { getSampleEnrolmentId } from '@/demo/sampleData/enrolments';
 import { sampleModules } from '@/demo/sampleData/modules';
 import { sampleUserByRole } from '@/demo/sampleData/users';
 import { PAGE_SIZE } from '@/domain/database/query';
@@ -41,9 +42,19 @@ describe('Portfolio', () => {
     expect(await screen.findByText('1 of 4 tasks')).toBeVisible();
   });
 
+  it('keeps two modules with one title in separate sections', async () => {
+    const { tools, brakeSystems } = sampleModules;
+    await server.updateDocument('modules', tools.id, { title: brakeSystems.title });
+    await submitEvidence(server, { moduleId: brakeSystems.id });
+    await submitEvidence(server, { moduleId: tools.id });
+    await openPortfolio();
+    expect(await screen.findByRole('heading', { name: 'PM-02 Brake systems' })).toBeVisible();
+    expect(screen.getByRole('heading', { name: 'PM-10 Brake systems' })).toBeVisible();
+  });
+
   it('filters the whole portfolio, not the loaded page', async () => {
     await Promise.all(Array.from({ length: PAGE_SIZE }, () => submitEvidence(server)));
-    const moduleId = sampleModules.tools.id;
+    const moduleId = sampleModules.routineServices.id;
     await returnEvidence(server, await submitEvidence(server, { moduleId, title: 'Head torque' }));
     await openPortfolio();
     await chooseOption('To redo 1');
@@ -87,6 +98,15 @@ describe('capture form', () => {
     await pressButton('Capture');
     await pressButton('Take photo');
     expect(await screen.findByRole('button', { name: 'Submit', disabled: true })).toBeVisible();
+  });
+
+  it('says that a suspended enrolment cannot submit before anything is uploaded', async () => {
+    const enrolmentId = getSampleEnrolmentId(sampleUserByRole.learner);
+    await server.updateDocument('enrolments', enrolmentId, { status: 'suspended' });
+    await openPortfolio();
+    await pressButton('Capture');
+    expect(await screen.findByRole('button', { name: 'Submit', disabled: true })).toBeVisible();
+    expect(screen.getByText(/Your enrolment isn’t active/)).toBeVisible();
   });
 
   it('submits a typed task', async () => {

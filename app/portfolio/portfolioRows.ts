@@ -1,5 +1,7 @@
 import { groupBy } from '@/domain/common/arrays';
 import type { Module } from '@/domain/learning/types';
+import { getModuleLabel } from '@/domain/logbook/getModuleLabel';
+import { getEvidenceModuleLabel } from '@/domain/portfolio/getEvidenceModuleLabel';
 import { listTasksWithoutEvidence } from '@/domain/portfolio/listTasksWithoutEvidence';
 import type { Evidence, EvidenceStatus, EvidenceSummary } from '@/domain/portfolio/types';
 import type { UnsentEvidence } from './useUnsentEvidence';
@@ -26,8 +28,8 @@ type RowContent =
   | { type: 'unsent'; unsent: UnsentEvidence }
   | { type: 'task'; task: string };
 
-/** moduleTitle is empty for a draft without a module. */
-export type PortfolioRow = RowContent & { key: string; moduleId: string; moduleTitle: string };
+/** moduleLabel is empty for a draft without a module. */
+export type PortfolioRow = RowContent & { key: string; moduleId: string; moduleLabel: string };
 
 type PortfolioItem = Omit<EvidenceSummary, 'status'> & { status: EvidenceStatus | 'queued' };
 
@@ -54,7 +56,7 @@ function listTaskRows(portfolio: Portfolio): PortfolioRow[] {
       task,
       key: `${module.id}/${task}`,
       moduleId: module.id,
-      moduleTitle: module.title,
+      moduleLabel: getModuleLabel(module),
     })),
   );
 }
@@ -80,8 +82,18 @@ export function getStatusFilter(filter: PortfolioFilter): EvidenceStatus | null 
   return filter === 'all' || filter === 'needed' || filter === 'unsent' ? null : filter;
 }
 
+export function includesStoredEvidence(filter: PortfolioFilter): boolean {
+  return filter !== 'needed' && filter !== 'unsent';
+}
+
 export function findModule({ modules }: Portfolio, moduleId: string): Module | undefined {
   return modules.find(({ id }) => id === moduleId);
+}
+
+/** The label includes the code, because two modules of a programme can have one title. */
+function findModuleLabel(portfolio: Portfolio, moduleId: string): string | undefined {
+  const module = findModule(portfolio, moduleId);
+  return module && getModuleLabel(module);
 }
 
 function listUnsentRows(portfolio: Portfolio): PortfolioRow[] {
@@ -90,11 +102,11 @@ function listUnsentRows(portfolio: Portfolio): PortfolioRow[] {
     unsent,
     key: `unsent/${unsent.draft.id}`,
     moduleId: unsent.draft.moduleId,
-    moduleTitle: findModule(portfolio, unsent.draft.moduleId)?.title ?? '',
+    moduleLabel: findModuleLabel(portfolio, unsent.draft.moduleId) ?? '',
   }));
 }
 
-/** Omits an item that has a queued version, which is shown in its stead. */
+/** Omits an item that has a queued version, whose row replaces it. */
 function listEvidenceRows(portfolio: Portfolio, loadedEvidence: Evidence[]): PortfolioRow[] {
   const queuedItemIds = portfolio.unsentEvidence
     .filter(({ syncItem }) => syncItem)
@@ -106,7 +118,8 @@ function listEvidenceRows(portfolio: Portfolio, loadedEvidence: Evidence[]): Por
       evidence,
       key: evidence.id,
       moduleId: evidence.moduleId,
-      moduleTitle: findModule(portfolio, evidence.moduleId)?.title ?? evidence.moduleTitle,
+      moduleLabel:
+        findModuleLabel(portfolio, evidence.moduleId) ?? getEvidenceModuleLabel(evidence),
     }));
 }
 
@@ -125,6 +138,6 @@ export function listRows(
   }
   return groupRowsByModule([
     ...(getStatusFilter(filter) ? [] : listUnsentRows(portfolio)),
-    ...(filter === 'unsent' ? [] : listEvidenceRows(portfolio, loadedEvidence)),
+    ...(includesStoredEvidence(filter) ? listEvidenceRows(portfolio, loadedEvidence) : []),
   ]);
 }

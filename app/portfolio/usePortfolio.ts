@@ -1,13 +1,13 @@
+import { usePublishedModules } from '@/app/learning/usePublishedModules';
 import type { PagedLoadable } from '@/components/Loadable';
 import { combineLoadables, mapLoadable } from '@/contexts/data/loadables';
-import { useDocuments } from '@/contexts/data/useDocuments';
 import { usePagedDocuments } from '@/contexts/data/usePagedDocuments';
 import { useRequiredDocument } from '@/contexts/data/useRequiredDocument';
 import type { Enrolment } from '@/domain/enrolments/types';
-import { buildPublishedModulesQuery } from '@/domain/learning/queries';
 import { buildPortfolioQuery } from '@/domain/portfolio/queries';
 import {
   getStatusFilter,
+  includesStoredEvidence,
   listRows,
   type Portfolio,
   type PortfolioFilter,
@@ -31,7 +31,7 @@ export function usePortfolio(enrolment: Enrolment, filter: PortfolioFilter): Por
   });
   const portfolioQuery = mapLoadable(
     combineLoadables({
-      modules: useDocuments(buildPublishedModulesQuery(enrolment.programmeId)),
+      modules: usePublishedModules(enrolment.programmeId),
       summary: useRequiredDocument('progressSummaries', enrolment.id, { isLive: true }),
     }),
     ({ modules, summary }) => ({
@@ -47,6 +47,10 @@ export function usePortfolio(enrolment: Enrolment, filter: PortfolioFilter): Por
   return {
     portfolio: portfolioQuery.data,
     unsentEvidence,
-    rowsQuery: { ...evidenceQuery, ...rowsQuery },
+    rowsQuery: {
+      ...evidenceQuery,
+      ...rowsQuery,
+      hasNextPage: includesStoredEvidence(filter) && evidenceQuery.hasNextPage,
+    },
   };
 }

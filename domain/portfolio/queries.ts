@@ -12,7 +12,7 @@ function createLatestVersionFilters(enrolment: EnrolmentReference): Filter<'evid
   ];
 }
 
-/** The latest version of each item, by module title and then newest first. */
+/** The latest version of each item, by module code and then newest first. */
 export function buildPortfolioQuery(
   enrolment: EnrolmentReference,
   status: EvidenceStatus | null,
@@ -22,7 +22,7 @@ export function buildPortfolioQuery(
     collection: 'evidence',
     filters: status ? [...filters, ['status', '==', status]] : filters,
     orderBy: [
-      ['moduleTitle', 'asc'],
+      ['moduleCode', 'asc'],
       ['submittedAt', 'desc'],
     ],
   };
