@@ -9,6 +9,7 @@ import { getClockTime } from '@/domain/common/time';
 import { planReminders } from '@/domain/notifications/planReminders';
 import type { SessionOwner } from '@/domain/schedule/queries';
 import type { Session } from '@/domain/schedule/types';
+import { logFailure } from '@/services/common/logFailure';
 import type { Reminder } from '@/services/push/PushService';
 import { useMutedKinds } from './useMutedKinds';
 import { usePushPermission } from './usePushPermission';
@@ -39,7 +40,7 @@ function ReminderScheduler({ sessions }: { sessions: Session[] }): null {
         },
       }),
     );
-    void push.replaceReminders(isMuted ? [] : reminders);
+    void logFailure('Scheduling reminders', push.replaceReminders(isMuted ? [] : reminders));
   }, [clock, formatSessionTitle, isMuted, permission, push, sessions, t, userId]);
 
   return null;

@@ -26,13 +26,17 @@ async function startApp(user = learner) {
 }
 
 describe('new notifications', () => {
-  async function receiveNotifications(...notificationFields) {
-    await startApp();
-    await screen.findByRole('button', { name: /^Notifications/ });
+  async function commitNotifications(...notificationFields) {
     const writes = notificationFields.map((fields) =>
       setDocument('notifications', buildNotification({ createdAt: NOW.toISOString(), ...fields })),
     );
     await act(() => server.database.commitWrites(writes));
+  }
+
+  async function receiveNotifications(...notificationFields) {
+    await startApp();
+    await screen.findByRole('button', { name: /^Notifications/ });
+    await commitNotifications(...notificationFields);
   }
 
   it('displays only the one that arrives while the app runs', async () => {
@@ -42,6 +46,17 @@ describe('new notifications', () => {
       expect(push.messages).toMatchObject([
         { id: 'new', body: 'Expires on Fri 22 Jan. Upload a new copy.' },
       ]),
+    );
+  });
+
+  it('displays each of two commits with the same createdAt once', async () => {
+    const showMessage = jest.spyOn(push, 'showMessage');
+    await receiveNotifications({ id: 'first' });
+    await screen.findByRole('button', { name: 'Notifications, 1 unread' });
+    await commitNotifications({ id: 'second' });
+    await screen.findByRole('button', { name: 'Notifications, 2 unread' });
+    await waitFor(() =>
+      expect(showMessage.mock.calls).toMatchObject([[{ id: 'first' }], [{ id: 'second' }]]),
     );
   });
 

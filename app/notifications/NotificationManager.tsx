@@ -21,11 +21,13 @@ function usePushHandlers(): void {
     openTarget(target);
   });
 
+  // A reminder was scheduled earlier, so its session may have changed since.
+  const refreshReminderTarget = useEffectEvent(({ notificationId, target }: PushMessage) => {
+    if (notificationId === null) void session.refreshCollections([target.refCollection]);
+  });
+
   useEffect(() => push.onOpen((message) => openMessage(message)), [push]);
-  useEffect(
-    () => push.onReceive(({ target }) => void session.refreshCollections([target.refCollection])),
-    [push, session],
-  );
+  useEffect(() => push.onReceive((message) => refreshReminderTarget(message)), [push]);
 }
 
 function usePermissionPrompt(isEnabled: boolean): void {

@@ -88,6 +88,12 @@ it.each([
   expect(await screen.findByText(/is no longer available|is gone/)).toBeOnTheScreen();
 });
 
+it("says that an item of the user's earlier role is unavailable", async () => {
+  await openNotifications([{ refCollection: 'moduleResults', userId: mentor.id }], mentor);
+  await pressButton(/^Unread/);
+  expect(await screen.findByText('This item is no longer available.')).toBeOnTheScreen();
+});
+
 it('opens the Sign-off tab from the sign-off request of a mentor', async () => {
   const server = await createTestServer();
   await submitTestEntry(server);

@@ -1,68 +1,82 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useRef, useState } from 'react';
+import { i18n } from '@/config/i18n';
+import { useLiveRows } from '@/contexts/data/useLiveRows';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import type { Timestamp } from '@/domain/common/time';
-import { restrictQueryToProvider } from '@/domain/database/query';
 import {
   buildNewNotificationsQuery,
   buildNotificationsQuery,
+  buildUnreadNotificationsQuery,
 } from '@/domain/notifications/queries';
 import type { Notification } from '@/domain/notifications/types';
+import { createCountOptions } from '@/services/cache/queryOptions';
+import { logFailure } from '@/services/common/logFailure';
+import type { PushMessage } from '@/services/push/PushService';
 import { formatNotificationMessage } from './formatNotificationMessage';
 import { loadMutedKinds } from './useMutedKinds';
 
 const EPOCH = new Date(0).toISOString();
 
-/**
- * Displays the notifications that arrive while the app runs, and refreshes the list and the count.
- * It listens to the newest notification only, so starting the app costs one document read.
- */
-export function useIncomingNotifications(): void {
-  const { t } = useTranslation();
-  const { database, push } = useServices();
-  const { user, session } = useSession();
-  const newestCreatedAtRef = useRef<Timestamp | null>(null);
+function createPushMessage(notification: Notification): PushMessage {
+  const { id, userId, title, refCollection, refId, enrolmentId } = notification;
+  return {
+    id,
+    userId,
+    title,
+    body: formatNotificationMessage(notification, i18n.t),
+    target: { refCollection, refId, enrolmentId },
+    notificationId: id,
+  };
+}
 
-  async function showNotificationsAfter(createdAfter: Timestamp): Promise<void> {
-    const [notifications, mutedKinds] = await Promise.all([
-      session.reader.listDocuments(buildNewNotificationsQuery(user.id, createdAfter)),
-      loadMutedKinds(session, user.id),
-    ]);
+/** A notification that the server replaces keeps its id and gets a new createdAt. */
+function getVersionKey({ id, createdAt }: Notification): string {
+  return `${id}/${createdAt}`;
+}
+
+/** Displays the notifications that arrive while the app runs, and reloads what they refer to. */
+export function useIncomingNotifications(): void {
+  const { push } = useServices();
+  const { user, session } = useSession();
+  const initialCreatedAt = useRef<Timestamp>(null);
+  const handledVersionKeys = useRef(new Set<string>());
+  const [createdAfter, setCreatedAfter] = useState<Timestamp | null>(null);
+
+  async function showNotifications(notifications: Notification[]): Promise<void> {
+    const mutedKinds = await loadMutedKinds(session, user.id);
     for (const notification of notifications) {
-      const { id, userId, kind, read, title, refCollection, refId, enrolmentId } = notification;
-      if (read || mutedKinds.includes(kind)) continue;
-      await push.showMessage({
-        id,
-        userId,
-        title,
-        body: formatNotificationMessage(notification, t),
-        target: { refCollection, refId, enrolmentId },
-        notificationId: id,
-      });
+      if (!notification.read && !mutedKinds.includes(notification.kind)) {
+        await push.showMessage(createPushMessage(notification));
+      }
     }
   }
 
-  // After a failure the reload fails for the same reason, which the list then shows with Retry.
-  const refreshNotifications = useEffectEvent(
-    () => void session.refreshCollections(['notifications']),
-  );
-
-  const handleNewest = useEffectEvent((newest: Notification | undefined) => {
-    const previousCreatedAt = newestCreatedAtRef.current;
+  function detectFirstArrival([newest]: Notification[]): void {
     const createdAt = newest?.createdAt ?? EPOCH;
-    newestCreatedAtRef.current = createdAt;
-    if (previousCreatedAt !== null && createdAt > previousCreatedAt) {
-      refreshNotifications();
-      showNotificationsAfter(previousCreatedAt).catch(() => refreshNotifications());
+    if (initialCreatedAt.current === null) {
+      initialCreatedAt.current = createdAt;
+    } else if (createdAt > initialCreatedAt.current) {
+      setCreatedAfter(initialCreatedAt.current);
     }
-  });
+  }
 
-  useEffect(() => {
-    const query = { ...buildNotificationsQuery(user.id), limit: 1 };
-    return database.watchDocuments(restrictQueryToProvider(query, user.providerId), {
-      onData: ([newest]) => handleNewest(newest),
-      onError: () => refreshNotifications(),
-    });
-  }, [database, user.id, user.providerId]);
+  function handleArrivals(notifications: Notification[]): void {
+    const handledKeys = handledVersionKeys.current;
+    const arrivals = notifications.filter((row) => !handledKeys.has(getVersionKey(row)));
+    if (arrivals.length === 0) return;
+    arrivals.forEach((arrival) => handledKeys.add(getVersionKey(arrival)));
+    const refCollections = arrivals.map(({ refCollection }) => refCollection);
+    void session.refreshCollections(['notifications', ...refCollections]);
+    void logFailure('Displaying notifications', showNotifications(arrivals));
+  }
+
+  // The listener on the newest notification costs one read at start-up. It is replaced at the first
+  // arrival, because it misses a later commit whose createdAt is not later, as in the daily job.
+  const listener =
+    createdAfter === null
+      ? { query: { ...buildNotificationsQuery(user.id), limit: 1 }, applyRows: detectFirstArrival }
+      : { query: buildNewNotificationsQuery(user.id, createdAfter), applyRows: handleArrivals };
+  const { queryKey } = createCountOptions(session.reader, buildUnreadNotificationsQuery(user.id));
+  useLiveRows({ ...listener, queryKey });
 }
