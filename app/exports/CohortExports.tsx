@@ -6,6 +6,7 @@ import { SelectInput } from '@/components/form/SelectInput';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
+import type { CsvDelimiter } from '@/domain/exports/csv';
 import type { Cohort } from '@/domain/programmes/types';
 import { exportCohortAttendance } from './csv/exportCohortAttendance';
 import { exportCohortHours } from './csv/exportCohortHours';
@@ -18,7 +19,12 @@ const CSV_EXPORTS = [
   { name: 'hoursCsv', icon: 'clock-outline', exportCohort: exportCohortHours },
 ] as const;
 
-export function CohortExports({ cohorts }: { cohorts: Cohort[] }): ReactElement {
+interface CohortExportsProps {
+  cohorts: Cohort[];
+  delimiter: CsvDelimiter;
+}
+
+export function CohortExports({ cohorts, delimiter }: CohortExportsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [selectedCohortId, setSelectedCohortId] = useState<string>();
@@ -51,7 +57,7 @@ export function CohortExports({ cohorts }: { cohorts: Cohort[] }): ReactElement 
             label={t(`exports.${name}.label`)}
             rowIcon={icon}
             rowSubtitle={t(`exports.${name}.description`)}
-            task={(context) => exportCohort(cohort, context)}
+            task={(context) => exportCohort(cohort, { ...context, delimiter })}
           />
         ))}
         <ListRow

@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
+import { SelectInput } from '@/components/form/SelectInput';
 import { QueryState } from '@/components/QueryState';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useDocuments } from '@/contexts/data/useDocuments';
+import type { CsvDelimiter } from '@/domain/exports/csv';
 import { buildCohortsQuery } from '@/domain/programmes/queries';
 import { CohortExports } from './CohortExports';
 import { exportAuditLog } from './csv/exportAuditLog';
@@ -14,11 +16,22 @@ import { ExportButton } from './ExportButton';
 export function ExportsScreen(): ReactElement {
   const { t } = useTranslation();
   const cohortsQuery = useDocuments(buildCohortsQuery());
+  const [delimiter, setDelimiter] = useState<CsvDelimiter>(',');
   return (
     <Screen title={t('exports.title')} onRefresh={cohortsQuery.refetch}>
+      <SelectInput<CsvDelimiter>
+        label={t('exports.delimiter.label')}
+        hint={t('exports.delimiter.hint')}
+        options={[
+          { value: ',', label: t('exports.delimiter.comma') },
+          { value: ';', label: t('exports.delimiter.semicolon') },
+        ]}
+        value={delimiter}
+        onChange={setDelimiter}
+      />
       <SectionHeader title={t('exports.cohortSection')} />
       <QueryState query={cohortsQuery} errorTitle={t('exports.loadError')}>
-        {(cohorts) => <CohortExports cohorts={cohorts} />}
+        {(cohorts) => <CohortExports cohorts={cohorts} delimiter={delimiter} />}
       </QueryState>
       <SectionHeader title={t('exports.providerSection')} />
       <RowGroup>
@@ -27,7 +40,7 @@ export function ExportsScreen(): ReactElement {
           label={t('exports.auditCsv.label')}
           rowIcon="shield-check-outline"
           rowSubtitle={t('exports.auditCsv.description')}
-          task={exportAuditLog}
+          task={(context) => exportAuditLog({ ...context, delimiter })}
         />
       </RowGroup>
       <Banner tone="info" icon="lock-outline" message={t('exports.privacyNote')} />

@@ -3,7 +3,7 @@ import { sampleUserByRole } from '@/demo/sampleData/users';
 import { addApprovedEntries } from '@/tests/support/builders/exports';
 import { submitEvidence } from '@/tests/support/builders/portfolio';
 import { scheduleSession } from '@/tests/support/builders/schedule';
-import { chooseOption, pickDateTime, pressButton } from '@/tests/support/formActions';
+import { chooseOption, pickDateTime, pressButton, selectOption } from '@/tests/support/formActions';
 import { getHtmlText } from '@/tests/support/getHtmlText';
 import { openTab, renderApp } from '@/tests/support/renderApp';
 import { createTestServer } from '@/tests/support/testServer';
@@ -69,6 +69,16 @@ describe("an admin's Exports screen", () => {
     expect(await findSharedFile(services)).toMatchObject({
       fileName: 'progress-diesel-group-a-2027-01-08.csv',
     });
+  });
+
+  it.each([
+    ['Cohort progress', 'Learner;ID or passport number;'],
+    ['Audit log', 'sequenceNumber;at;'],
+  ])('writes %s with the chosen separator', async (label, expectedHeadings) => {
+    const { services } = await renderExports();
+    await selectOption('CSV separator', 'Semicolon');
+    await pressButton(label);
+    expect((await findSharedFile(services)).content.toString()).toContain(expectedHeadings);
   });
 
   it('does not share a file that completes after Cancel', async () => {

@@ -2,25 +2,37 @@ import { unparse } from 'papaparse';
 
 export type CsvCell = string | number | null;
 
-/**
- * Excel splits a UTF-8 file at Windows' list separator, which is `;` on some South African computers
- * and `,` on others. It splits a UTF-16 file at tabs on all of them.
- */
-const DELIMITER = '\t';
+/** Excel expects `;` on a computer with a decimal comma, as in Windows' South African settings. */
+export type CsvDelimiter = ',' | ';';
+
+/** Without it, Excel does not read a file as UTF-8. */
+export const UTF8_BYTE_ORDER_MARK = Uint8Array.of(0xef, 0xbb, 0xbf);
+
 const NEWLINE = '\r\n';
 
-export const UTF16_BYTE_ORDER_MARK = Uint8Array.of(0xff, 0xfe);
-
-// A leading apostrophe is escaped too, so that removing one always restores the text.
-const FORMULA_START = /^[=+\-@'\s]/;
+// A spreadsheet that expects the other delimiter starts new cells inside a quoted one.
+const FORMULA_START = /(^|[,;\r\n])(?=[ "]*[=+\-@])/g;
 // Excel would drop the leading zero of 0501015800083, and turn 1/2 into a date.
-const NUMERIC_TEXT = /^(?!\d{4}-\d\d-\d\d( \d\d:\d\d)?$|\d\d:\d\d$)\d[\d\s.,:/eE+-]*$/;
-const ESCAPED_TEXT = new RegExp(`${FORMULA_START.source}|${NUMERIC_TEXT.source}`);
+const NUMERIC_TEXT = /^\d[\d .,:/eE+-]*$/;
+const DATE_OR_TIME = /^(\d{4}-\d\d-\d\d( \d\d:\d\d)?|\d\d:\d\d)$/;
+const SHA256_HASH = /^[0-9a-f]{64}$/;
 
-/** Returns rows as UTF-16LE. Text that a spreadsheet would evaluate gets a leading apostrophe. */
-export function encodeCsvRows(rows: CsvCell[][]): Uint8Array {
-  const options = { delimiter: DELIMITER, newline: NEWLINE, escapeFormulae: ESCAPED_TEXT };
-  const text = unparse(rows, options) + NEWLINE;
-  const codeUnits = new Uint16Array(text.length).map((_, index) => text.charCodeAt(index));
-  return new Uint8Array(codeUnits.buffer);
+/** Excel reads whatever follows a leading tab as text, and does not display the tab. */
+function escapeText(text: string): string {
+  const isReadAsNumber =
+    NUMERIC_TEXT.test(text) && !DATE_OR_TIME.test(text) && !SHA256_HASH.test(text);
+  return (isReadAsNumber ? '\t' : '') + text.replace(FORMULA_START, '$1\t');
+}
+
+/** Returns rows as UTF-8, quoted as in RFC 4180. */
+export function encodeCsvRows(rows: CsvCell[][], delimiter: CsvDelimiter): Uint8Array {
+  const escapedRows = rows.map((cells) =>
+    cells.map((cell) => (typeof cell === 'string' ? escapeText(cell) : cell)),
+  );
+  const text = unparse(escapedRows, {
+    delimiter,
+    newline: NEWLINE,
+    quotes: (cell: CsvCell) => typeof cell === 'string' && /[\t,;]/.test(cell),
+  });
+  return new TextEncoder().encode(text + NEWLINE);
 }

@@ -1,10 +1,20 @@
 import { getCalendarDate, getClockTime, type Timestamp } from '@/domain/common/time';
-import { encodeCsvRows, UTF16_BYTE_ORDER_MARK, type CsvCell } from '@/domain/exports/csv';
+import {
+  encodeCsvRows,
+  UTF8_BYTE_ORDER_MARK,
+  type CsvCell,
+  type CsvDelimiter,
+} from '@/domain/exports/csv';
 import type { ShareableFile } from '@/services/sharing/SharingService';
 import { createFileName } from '../createFileName';
 import type { ExportContext } from '../ExportTask';
 
 export type CsvColumn<Row> = [heading: string, getCell: (row: Row) => CsvCell];
+
+export interface CsvExportContext extends ExportContext {
+  /** Defaults to a comma. */
+  delimiter?: CsvDelimiter;
+}
 
 interface CsvTable<Row> {
   title: string;
@@ -17,20 +27,26 @@ export function formatDateTimeCell(timestamp: Timestamp): string {
   return `${getCalendarDate(timestamp)} ${getClockTime(timestamp)}`;
 }
 
-async function* encodeTable<Row>({ columns, pages }: CsvTable<Row>): AsyncGenerator<Uint8Array> {
-  yield UTF16_BYTE_ORDER_MARK;
-  yield encodeCsvRows([columns.map(([heading]) => heading)]);
+async function* encodeTable<Row>(
+  { columns, pages }: CsvTable<Row>,
+  delimiter: CsvDelimiter,
+): AsyncGenerator<Uint8Array> {
+  yield UTF8_BYTE_ORDER_MARK;
+  yield encodeCsvRows([columns.map(([heading]) => heading)], delimiter);
   for await (const rows of pages) {
-    yield encodeCsvRows(rows.map((row) => columns.map(([, getCell]) => getCell(row))));
+    yield encodeCsvRows(
+      rows.map((row) => columns.map(([, getCell]) => getCell(row))),
+      delimiter,
+    );
   }
 }
 
 export function createCsv<Row>(
   table: CsvTable<Row>,
-  context: ExportContext,
+  context: CsvExportContext,
 ): Promise<ShareableFile> {
   return context.sharing.createCsvFile(
     createFileName(table.title, 'csv', context),
-    encodeTable(table),
+    encodeTable(table, context.delimiter ?? ','),
   );
 }

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { sampleUserByRole } from '@/demo/sampleData/users';
 import { parseCsv, runExport } from '@/tests/support/builders/exports';
-import { createTestServerWithHistory } from '@/tests/support/testServer';
+import { submitTestEntry } from '@/tests/support/builders/logbook';
+import { createTestServer, createTestServerWithHistory } from '@/tests/support/testServer';
 import { exportAuditLog } from './exportAuditLog';
 
 // The recomputation follows docs/audit.md and docs/exports.md, and imports nothing from domain/audit.
@@ -38,11 +39,7 @@ function recomputeChain(rows) {
 }
 
 async function readExportedRows(server) {
-  return parseCsv(await runExport(server.database, admin, exportAuditLog)).map((row) =>
-    Object.fromEntries(
-      Object.entries(row).map(([heading, cell]) => [heading, cell.replace(/^'/, '')]),
-    ),
-  );
+  return parseCsv(await runExport(server.database, admin, exportAuditLog));
 }
 
 describe('exportAuditLog', () => {
@@ -55,6 +52,18 @@ describe('exportAuditLog', () => {
   it('holds hashes that an outsider can recompute', async () => {
     const rows = await readExportedRows(server);
     expect(rows.length).toBeGreaterThan(500);
+    expect(rows).toMatchObject(recomputeChain(rows));
+  });
+
+  it('gives the hashed value of an escaped cell when its tabs are removed', async () => {
+    server = await createTestServer();
+    await submitTestEntry(server, { id: '007', task: '=1+1;=2,-3\tRenée' });
+    const rows = (await readExportedRows(server)).map((row) => ({
+      ...row,
+      entityId: row.entityId.replaceAll('\t', ''),
+      payload: row.payload.replaceAll('\t', ''),
+    }));
+    expect(rows.at(-1).entityId).toBe('007');
     expect(rows).toMatchObject(recomputeChain(rows));
   });
 

@@ -2,9 +2,8 @@ import stringifyCanonically from 'fast-json-stable-stringify';
 import { buildChainQuery } from '@/domain/audit/queries';
 import type { AuditEvent } from '@/domain/audit/types';
 import type { ShareableFile } from '@/services/sharing/SharingService';
-import type { ExportContext } from '../ExportTask';
 import { readRecordPages } from '../readRecords';
-import { createCsv, type CsvColumn } from './createCsv';
+import { createCsv, type CsvColumn, type CsvExportContext } from './createCsv';
 
 /** The headings are the field names of the hash format in docs/audit.md. */
 const COLUMNS: CsvColumn<AuditEvent>[] = [
@@ -23,7 +22,7 @@ const COLUMNS: CsvColumn<AuditEvent>[] = [
   ['hash', (event) => event.hash],
 ];
 
-export function exportAuditLog(context: ExportContext): Promise<ShareableFile> {
+export function exportAuditLog(context: CsvExportContext): Promise<ShareableFile> {
   const pages = readRecordPages([buildChainQuery()], context);
   return createCsv({ title: 'Audit log', columns: COLUMNS, pages }, context);
 }

@@ -2,10 +2,9 @@ import type { AttendanceRecord } from '@/domain/attendance/types';
 import { buildCohortMarksQuery } from '@/domain/exports/queries';
 import type { Cohort } from '@/domain/programmes/types';
 import type { ShareableFile } from '@/services/sharing/SharingService';
-import type { ExportContext } from '../ExportTask';
 import { describeStatusChange, translateToEnglish } from '../exportText';
 import { readRecordPages } from '../readRecords';
-import { createCsv, formatDateTimeCell, type CsvColumn } from './createCsv';
+import { createCsv, formatDateTimeCell, type CsvColumn, type CsvExportContext } from './createCsv';
 
 function describeEdits({ edits }: AttendanceRecord): string {
   return edits
@@ -30,7 +29,7 @@ const COLUMNS: CsvColumn<AttendanceRecord>[] = [
 
 export function exportCohortAttendance(
   cohort: Cohort,
-  context: ExportContext,
+  context: CsvExportContext,
 ): Promise<ShareableFile> {
   const pages = readRecordPages([buildCohortMarksQuery(cohort.id)], context);
   return createCsv({ title: `Attendance ${cohort.name}`, columns: COLUMNS, pages }, context);

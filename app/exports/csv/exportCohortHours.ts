@@ -3,10 +3,9 @@ import { buildLogEntriesQuery } from '@/domain/logbook/queries';
 import type { LogEntry } from '@/domain/logbook/types';
 import type { Cohort } from '@/domain/programmes/types';
 import type { ShareableFile } from '@/services/sharing/SharingService';
-import type { ExportContext } from '../ExportTask';
 import { translateToEnglish } from '../exportText';
 import { readRecordPages } from '../readRecords';
-import { createCsv, formatDateTimeCell, type CsvColumn } from './createCsv';
+import { createCsv, formatDateTimeCell, type CsvColumn, type CsvExportContext } from './createCsv';
 
 const COLUMNS: CsvColumn<LogEntry>[] = [
   ['Learner', (entry) => entry.learnerName],
@@ -27,7 +26,7 @@ const COLUMNS: CsvColumn<LogEntry>[] = [
 
 export async function exportCohortHours(
   cohort: Cohort,
-  context: ExportContext,
+  context: CsvExportContext,
 ): Promise<ShareableFile> {
   const enrolments = await context.reader.listDocuments(
     buildCohortEnrolmentsQuery({ cohortId: cohort.id }),

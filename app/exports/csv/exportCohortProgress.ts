@@ -14,10 +14,9 @@ import type { ProgressSummary } from '@/domain/progress/types';
 import { listUnverifiedDocumentNames } from '@/domain/results/checklist';
 import { calculateCreditsEarned } from '@/domain/results/credits';
 import type { ShareableFile } from '@/services/sharing/SharingService';
-import type { ExportContext } from '../ExportTask';
 import { englishFormatters, translateToEnglish } from '../exportText';
 import { readRecordPages } from '../readRecords';
-import { createCsv, type CsvColumn } from './createCsv';
+import { createCsv, type CsvColumn, type CsvExportContext } from './createCsv';
 
 type ProgressRow = ProgressSummary & { identityNumber: string | null };
 
@@ -72,7 +71,7 @@ function createColumns(
 
 async function* readProgressRows(
   cohortId: string,
-  context: ExportContext,
+  context: CsvExportContext,
 ): AsyncGenerator<ProgressRow[]> {
   for await (const summaries of readRecordPages([buildCohortSummariesQuery(cohortId)], context)) {
     for (const batch of splitIntoBatches(summaries, MAX_IN_FILTER_LENGTH)) {
@@ -89,7 +88,7 @@ async function* readProgressRows(
 
 export async function exportCohortProgress(
   cohort: Cohort,
-  context: ExportContext,
+  context: CsvExportContext,
 ): Promise<ShareableFile> {
   const [provider, programme] = await Promise.all([
     requireDocument(context.reader, 'providers', cohort.providerId),

@@ -36,10 +36,10 @@ export async function runExport(
   return sharing.readFile(file);
 }
 
-/** Reads a file by the format in docs/exports.md, and keeps the apostrophe of an escaped cell. */
+/** Keeps the tabs of an escaped cell. */
 export function parseCsv(content: Buffer) {
-  const options = { delimiter: '\t', header: true, skipEmptyLines: true };
-  return parse<Record<string, string>>(content.toString('utf16le'), options).data;
+  const options = { delimiter: ',', header: true, skipEmptyLines: true };
+  return parse<Record<string, string>>(content.toString('utf8'), options).data;
 }
 
 /** Submits and approves an entry of 7 h 45 on each of the entryCount days before yesterday. */
