@@ -1,7 +1,12 @@
+const { Agent } = require('node:http');
 const NodeXMLHttpRequest = require('xhr2');
 
 // Expo's fetch is a native module, so Node's sends the requests.
 jest.mock('expo/fetch', () => ({ fetch: globalThis.fetch }));
+
+// The Firestore emulator closes a connection after each response. A request on a reused one fails,
+// and after a second failure the SDK waits 5 to 15 s.
+NodeXMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 
 // Firestore's React Native build sends its requests through XMLHttpRequest.
 globalThis.XMLHttpRequest = class extends NodeXMLHttpRequest {
