@@ -12,6 +12,7 @@ import { connectEmulators, type EmulatorName } from './emulators/connectEmulator
 import { FakeMediaStore, type FakeMediaMode } from './fakes/FakeMediaStore';
 import { FakePushService } from './fakes/FakePushService';
 import { getPort } from './ports';
+import { installBarcodeDetector } from './standIns/installBarcodeDetector';
 
 const FAKE_MEDIA_MODES: FakeMediaMode[] = ['normal', 'slow', 'failing', 'refusing'];
 
@@ -29,6 +30,7 @@ function createPhoneServices(): AppServices {
 }
 
 function createPreviewServices(): AppServices {
+  installBarcodeDetector();
   const connection = connectEmulators(location.hostname, getEmulatorPort, connectFirebaseInBrowser);
   return { ...createServices(connection), ...createBrowserStandIns() };
 }
