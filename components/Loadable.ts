@@ -13,3 +13,5 @@ export interface PagedLoadable<Row> extends Loadable<Row[]> {
   isFetchingNextPage: boolean;
   fetchNextPage: () => void;
 }
+
+export type Paging = Omit<PagedLoadable<unknown>, 'data'>;

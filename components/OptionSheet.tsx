@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -9,6 +9,8 @@ import { Divider } from './Divider';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
+import type { Paging } from './Loadable';
+import { NextPageButton } from './NextPageButton';
 import type { Option, OptionValue } from './Option';
 import { SearchField } from './SearchField';
 import { Touchable } from './Touchable';
@@ -18,6 +20,8 @@ const MAX_UNSEARCHABLE_OPTION_COUNT = 10;
 interface OptionSheetProps<Value extends OptionValue> {
   title: string;
   options: readonly Option<Value>[];
+  /** Given when options holds only the loaded pages of a query. */
+  paging?: Paging;
   selectedValue?: Value | null;
   onSelect: (value: Value) => void;
   onDismiss: () => void;
@@ -26,6 +30,7 @@ interface OptionSheetProps<Value extends OptionValue> {
 export function OptionSheet<Value extends OptionValue>({
   title,
   options,
+  paging,
   selectedValue,
   onSelect,
   onDismiss,
@@ -36,6 +41,14 @@ export function OptionSheet<Value extends OptionValue>({
   const matchingOptions = options.filter(({ label, description = '' }) =>
     normalizeSearchText(`${label} ${description}`).includes(searchTerm),
   );
+
+  // A search covers every option, so it loads the remaining pages.
+  useEffect(() => {
+    if (searchTerm && paging?.hasNextPage && !paging.isFetchingNextPage && !paging.error) {
+      paging.fetchNextPage();
+    }
+  }, [paging, searchTerm]);
+
   return (
     <BottomSheet title={title} onDismiss={onDismiss}>
       {options.length > MAX_UNSEARCHABLE_OPTION_COUNT && (
@@ -53,6 +66,7 @@ export function OptionSheet<Value extends OptionValue>({
             title={t(options.length === 0 ? 'common.states.noOptions' : 'common.states.noMatches')}
           />
         }
+        ListFooterComponent={paging && <NextPageButton paging={paging} />}
         renderItem={({ item: option }) => (
           <Touchable
             role="radio"

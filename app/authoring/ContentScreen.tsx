@@ -4,15 +4,15 @@ import { EmptyState } from '@/components/EmptyState';
 import { SelectInput } from '@/components/form/SelectInput';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
-import { useDocuments } from '@/contexts/data/useDocuments';
+import { usePagedDocuments } from '@/contexts/data/usePagedDocuments';
 import { buildProgrammesQuery } from '@/domain/programmes/queries';
 import { ModuleListScreen } from './ModuleListScreen';
 
 export function ContentScreen(): ReactElement {
   const { t } = useTranslation();
-  const programmesQuery = useDocuments(buildProgrammesQuery());
+  const programmesQuery = usePagedDocuments(buildProgrammesQuery({ archived: false }));
   const [selectedId, setSelectedId] = useState<string>();
-  const programmes = programmesQuery.data?.filter(({ archived }) => !archived) ?? [];
+  const programmes = programmesQuery.data ?? [];
   const programme = programmes.find(({ id }) => id === selectedId) ?? programmes[0];
   if (!programme) {
     return (
@@ -37,6 +37,7 @@ export function ContentScreen(): ReactElement {
         <SelectInput
           label={t('authoring.programme')}
           options={programmes.map(({ id, title }) => ({ value: id, label: title }))}
+          paging={programmesQuery}
           value={programme.id}
           onChange={setSelectedId}
         />

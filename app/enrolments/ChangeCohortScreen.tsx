@@ -13,7 +13,7 @@ import { useZodForm } from '@/components/form/useZodForm';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { mapLoadable } from '@/contexts/data/loadables';
-import { useDocuments } from '@/contexts/data/useDocuments';
+import { usePagedDocuments } from '@/contexts/data/usePagedDocuments';
 import { useToday } from '@/contexts/useNow';
 import { cohortChangeSchema } from '@/domain/enrolments/schemas';
 import { getChangeDateRange } from '@/domain/enrolments/statusRules';
@@ -27,7 +27,7 @@ function CohortChangeForm({ enrolment }: { enrolment: Enrolment }): ReactElement
   const navigation = useAppNavigation();
   const { programmeId } = enrolment;
   const optionsQuery = mapLoadable(
-    useDocuments(buildProgrammeCohortsQuery(programmeId)),
+    usePagedDocuments(buildProgrammeCohortsQuery(programmeId)),
     (cohorts) =>
       cohorts
         .filter(({ id }) => id !== enrolment.cohortId)
@@ -79,6 +79,7 @@ function CohortChangeForm({ enrolment }: { enrolment: Enrolment }): ReactElement
                 name="cohortId"
                 label={t('enrolments.newCohort')}
                 options={options}
+                paging={optionsQuery}
               />
               <DateField
                 control={control}

@@ -1,36 +1,46 @@
 import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { SelectField } from '@/components/form/SelectField';
-import type { Loadable } from '@/components/Loadable';
+import type { PagedLoadable } from '@/components/Loadable';
 import { QueryState } from '@/components/QueryState';
 import { combineLoadables, mapLoadable } from '@/contexts/data/loadables';
 import { useDocuments } from '@/contexts/data/useDocuments';
+import { useDocumentsById } from '@/contexts/data/useDocumentsById';
+import { usePagedDocuments } from '@/contexts/data/usePagedDocuments';
 import { buildCohortsQuery, buildProgrammesQuery } from '@/domain/programmes/queries';
 import type { Cohort } from '@/domain/programmes/types';
 import { EnrolmentDetailsFields } from './EnrolmentDetailsFields';
 import type { EnrolmentFieldProps } from './useEnrolmentForm';
 
-function useEnrollableCohorts(): Loadable<Cohort[]> {
+/** Includes initialCohortId even when it is on a page that has not loaded. */
+function useEnrollableCohorts(initialCohortId: string | undefined): PagedLoadable<Cohort> {
+  const pagesQuery = usePagedDocuments(buildCohortsQuery());
   const query = combineLoadables({
-    programmes: useDocuments(buildProgrammesQuery()),
-    cohorts: useDocuments(buildCohortsQuery()),
+    archivedProgrammes: useDocuments(buildProgrammesQuery({ archived: true })),
+    initialCohorts: useDocumentsById('cohorts', initialCohortId ? [initialCohortId] : []),
+    cohorts: pagesQuery,
   });
-  return mapLoadable(query, ({ programmes, cohorts }) =>
-    cohorts.filter((cohort) =>
-      programmes.some(({ id, archived }) => id === cohort.programmeId && !archived),
+  const cohortsQuery = mapLoadable(query, ({ archivedProgrammes, initialCohorts, cohorts }) =>
+    [...initialCohorts, ...cohorts.filter(({ id }) => id !== initialCohortId)].filter(
+      (cohort) => !archivedProgrammes.some(({ id }) => id === cohort.programmeId),
     ),
   );
+  return { ...pagesQuery, ...cohortsQuery };
 }
 
 export function NewEnrolmentFields({ control }: EnrolmentFieldProps): ReactElement {
   const { t } = useTranslation();
-  const cohortsQuery = useEnrollableCohorts();
+  const { defaultValues } = useFormState({ control });
+  const cohortsQuery = useEnrollableCohorts(defaultValues?.cohortId);
   return (
     <QueryState query={cohortsQuery} errorTitle={t('programmes.cohortsLoadError')}>
       {(cohorts) => (
         <>
-          {cohorts.length === 0 && <Banner tone="info" message={t('enrolments.noProgramme')} />}
+          {cohorts.length === 0 && !cohortsQuery.hasNextPage && (
+            <Banner tone="info" message={t('enrolments.noProgramme')} />
+          )}
           <SelectField
             control={control}
             name="cohortId"
@@ -40,6 +50,7 @@ export function NewEnrolmentFields({ control }: EnrolmentFieldProps): ReactEleme
               label: name,
               description: programmeTitle,
             }))}
+            paging={cohortsQuery}
           />
           <EnrolmentDetailsFields control={control} />
         </>

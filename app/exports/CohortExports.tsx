@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { SelectInput } from '@/components/form/SelectInput';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import type { Paging } from '@/components/Loadable';
 import { RowGroup } from '@/components/RowGroup';
 import type { CsvDelimiter } from '@/domain/exports/csv';
 import type { Cohort } from '@/domain/programmes/types';
@@ -21,10 +22,11 @@ const CSV_EXPORTS = [
 
 interface CohortExportsProps {
   cohorts: Cohort[];
+  paging: Paging;
   delimiter: CsvDelimiter;
 }
 
-export function CohortExports({ cohorts, delimiter }: CohortExportsProps): ReactElement {
+export function CohortExports({ cohorts, paging, delimiter }: CohortExportsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [selectedCohortId, setSelectedCohortId] = useState<string>();
@@ -46,6 +48,7 @@ export function CohortExports({ cohorts, delimiter }: CohortExportsProps): React
           value: id,
           label: `${name} · ${programmeTitle}`,
         }))}
+        paging={paging}
         value={cohort.id}
         onChange={setSelectedCohortId}
       />

@@ -6,7 +6,7 @@ import { QueryState } from '@/components/QueryState';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
-import { useDocuments } from '@/contexts/data/useDocuments';
+import { usePagedDocuments } from '@/contexts/data/usePagedDocuments';
 import type { CsvDelimiter } from '@/domain/exports/csv';
 import { buildCohortsQuery } from '@/domain/programmes/queries';
 import { CohortExports } from './CohortExports';
@@ -15,7 +15,7 @@ import { ExportButton } from './ExportButton';
 
 export function ExportsScreen(): ReactElement {
   const { t } = useTranslation();
-  const cohortsQuery = useDocuments(buildCohortsQuery());
+  const cohortsQuery = usePagedDocuments(buildCohortsQuery());
   const [delimiter, setDelimiter] = useState<CsvDelimiter>(',');
   return (
     <Screen title={t('exports.title')} onRefresh={cohortsQuery.refetch}>
@@ -31,7 +31,9 @@ export function ExportsScreen(): ReactElement {
       />
       <SectionHeader title={t('exports.cohortSection')} />
       <QueryState query={cohortsQuery} errorTitle={t('exports.loadError')}>
-        {(cohorts) => <CohortExports cohorts={cohorts} delimiter={delimiter} />}
+        {(cohorts) => (
+          <CohortExports cohorts={cohorts} paging={cohortsQuery} delimiter={delimiter} />
+        )}
       </QueryState>
       <SectionHeader title={t('exports.providerSection')} />
       <RowGroup>

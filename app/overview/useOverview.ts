@@ -11,7 +11,6 @@ import { buildDocumentQueueQuery, buildDocumentTypesQuery } from '@/domain/docum
 import {
   buildActiveEnrolmentsQuery,
   buildActiveStaffQuery,
-  buildCurrentProgrammesQuery,
   MAX_OVERVIEW_COUNT,
 } from '@/domain/overview/queries';
 import {
@@ -20,7 +19,7 @@ import {
   buildPeopleQuery,
 } from '@/domain/people/queries';
 import type { Provider, User } from '@/domain/people/types';
-import { buildCohortsQuery } from '@/domain/programmes/queries';
+import { buildCohortsQuery, buildProgrammesQuery } from '@/domain/programmes/queries';
 import type { Cohort } from '@/domain/programmes/types';
 
 const MAX_LISTED_MENTOR_COUNT = 3;
@@ -107,7 +106,7 @@ export function useOverview(): Loadable<Overview> {
     totals: combineLoadables({
       learners: useLimitedCount(buildActiveEnrolmentsQuery()),
       staff: useLimitedCount(buildActiveStaffQuery()),
-      programmes: useLimitedCount(buildCurrentProgrammesQuery()),
+      programmes: useLimitedCount(buildProgrammesQuery({ archived: false })),
     }),
     setup: useSetup(),
     pendingWork: usePendingWork(),

@@ -5,6 +5,7 @@ import { Banner } from '@/components/Banner';
 import { HeroCard } from '@/components/HeroCard';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { NextPageButton } from '@/components/NextPageButton';
 import { QueryState } from '@/components/QueryState';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
@@ -12,7 +13,8 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { StatRow } from '@/components/StatRow';
 import { useFormatters } from '@/components/useFormatters';
 import { combineLoadables } from '@/contexts/data/loadables';
-import { useDocumentCount, useDocuments } from '@/contexts/data/useDocuments';
+import { useDocumentCount } from '@/contexts/data/useDocuments';
+import { usePagedDocuments } from '@/contexts/data/usePagedDocuments';
 import { useRequiredDocument } from '@/contexts/data/useRequiredDocument';
 import { buildProgrammeModulesQuery } from '@/domain/authoring/queries';
 import { buildProgrammeCohortsQuery } from '@/domain/programmes/queries';
@@ -48,9 +50,10 @@ export function ProgrammeDetailScreen({ route }: RouteProps<'ProgrammeDetail'>):
   const navigation = useAppNavigation();
   const { programmeId } = route.params;
   const promptForCohortName = useCohortNamePrompt(programmeId);
+  const cohortsQuery = usePagedDocuments(buildProgrammeCohortsQuery(programmeId));
   const detailQuery = combineLoadables({
     programme: useRequiredDocument('programmes', programmeId),
-    cohorts: useDocuments(buildProgrammeCohortsQuery(programmeId)),
+    cohorts: cohortsQuery,
     moduleCount: useDocumentCount(buildProgrammeModulesQuery(programmeId)),
   });
   return (
@@ -94,6 +97,7 @@ export function ProgrammeDetailScreen({ route }: RouteProps<'ProgrammeDetail'>):
                 />
               ))}
             </RowGroup>
+            <NextPageButton paging={cohortsQuery} />
           </>
         )}
       </QueryState>

@@ -11,8 +11,7 @@ import { Row } from '@/components/Row';
 import { StatusChip } from '@/components/StatusChip';
 import { useFormatters } from '@/components/useFormatters';
 import { spacing } from '@/config/theme';
-import { mapLoadable } from '@/contexts/data/loadables';
-import { useDocuments } from '@/contexts/data/useDocuments';
+import { usePagedDocuments } from '@/contexts/data/usePagedDocuments';
 import { buildProgrammesQuery } from '@/domain/programmes/queries';
 import type { Programme } from '@/domain/programmes/types';
 
@@ -56,8 +55,8 @@ export function ProgrammesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [filterName, setFilterName] = useState<'current' | 'archived'>('current');
-  const programmesQuery = mapLoadable(useDocuments(buildProgrammesQuery()), (programmes) =>
-    programmes.filter(({ archived }) => archived === (filterName === 'archived')),
+  const programmesQuery = usePagedDocuments(
+    buildProgrammesQuery({ archived: filterName === 'archived' }),
   );
   return (
     <ListScreen

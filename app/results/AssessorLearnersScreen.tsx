@@ -8,10 +8,9 @@ import { FilterChips } from '@/components/FilterChips';
 import { ListRow } from '@/components/ListRow';
 import { ListScreen } from '@/components/ListScreen';
 import { SearchField } from '@/components/SearchField';
-import { useDocuments } from '@/contexts/data/useDocuments';
+import { useDocumentsById } from '@/contexts/data/useDocumentsById';
 import { usePagedDocuments } from '@/contexts/data/usePagedDocuments';
 import type { Enrolment, EnrolmentStatus } from '@/domain/enrolments/types';
-import { buildProgrammesQuery } from '@/domain/programmes/queries';
 import { buildEnrolmentSearchQuery } from '@/domain/results/queries';
 import { CreditsBar } from './CreditsBar';
 
@@ -23,7 +22,8 @@ export function AssessorLearnersScreen(): ReactElement {
   const enrolmentsQuery = usePagedDocuments(
     buildEnrolmentSearchQuery(status, useDebouncedValue(searchText)),
   );
-  const programmes = useDocuments(buildProgrammesQuery()).data;
+  const programmeIds = enrolmentsQuery.data?.map(({ programmeId }) => programmeId) ?? [];
+  const programmes = useDocumentsById('programmes', programmeIds).data;
 
   function renderRow(enrolment: Enrolment): ReactElement {
     const programme = programmes?.find(({ id }) => id === enrolment.programmeId);

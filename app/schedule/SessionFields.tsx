@@ -43,6 +43,7 @@ export function SessionFields({
         name="details.facilitatorId"
         label={t('schedule.fields.facilitator')}
         options={options.facilitatorOptions}
+        paging={options.facilitatorPaging}
       />
       <TextField control={control} name="details.venue" label={t('schedule.fields.venue')} />
       <DateField

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import type { Loadable } from '@/components/Loadable';
+import type { Loadable, Paging } from '@/components/Loadable';
 import type { Option } from '@/components/Option';
 import { combineLoadables, mapLoadable } from '@/contexts/data/loadables';
 import { useDocuments } from '@/contexts/data/useDocuments';
+import { usePagedDocuments } from '@/contexts/data/usePagedDocuments';
 import { buildProgrammeModulesQuery } from '@/domain/authoring/queries';
 import { buildPeopleQuery } from '@/domain/people/queries';
 import type { Session } from '@/domain/schedule/types';
 
 export interface SessionFormOptions {
   facilitatorOptions: Option<string>[];
+  facilitatorPaging: Paging;
   moduleOptions: Option<string | null>[];
 }
 
@@ -18,7 +20,9 @@ export function useSessionFormOptions(
   editedSession?: Session,
 ): Loadable<SessionFormOptions> {
   const { t } = useTranslation();
-  const facilitatorsQuery = useDocuments(buildPeopleQuery({ role: 'facilitator', active: true }));
+  const facilitatorsQuery = usePagedDocuments(
+    buildPeopleQuery({ role: 'facilitator', active: true }),
+  );
   const modulesQuery = useDocuments(programmeId ? buildProgrammeModulesQuery(programmeId) : null);
   return combineLoadables<SessionFormOptions>({
     facilitatorOptions: mapLoadable(facilitatorsQuery, (facilitators) => [
@@ -29,6 +33,7 @@ export function useSessionFormOptions(
         .filter(({ id }) => id !== editedSession?.facilitatorId)
         .map(({ id, fullName }) => ({ value: id, label: fullName })),
     ]),
+    facilitatorPaging: mapLoadable(facilitatorsQuery, () => facilitatorsQuery),
     moduleOptions: mapLoadable(modulesQuery, (modules) => [
       { value: null, label: t('common.none') },
       ...modules

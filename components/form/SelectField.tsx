@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
+import type { Paging } from '../Loadable';
 import type { Option, OptionValue } from '../Option';
 import type { FieldProps } from './FieldProps';
 import type { PickerAppearanceProps } from './PickerInput';
@@ -8,6 +9,7 @@ import { SelectInput } from './SelectInput';
 
 interface SelectFieldProps<Value extends OptionValue> extends PickerAppearanceProps {
   options: readonly Option<Value>[];
+  paging?: Paging;
   /** Called after the user picks a different value, for example to reset a dependent field. */
   onValueChange?: (value: Value) => void;
 }

@@ -8,10 +8,6 @@ export function buildActiveEnrolmentsQuery(): Query<'enrolments'> {
   return { collection: 'enrolments', filters: [['status', '==', 'active']] };
 }
 
-export function buildCurrentProgrammesQuery(): Query<'programmes'> {
-  return { collection: 'programmes', filters: [['archived', '==', false]] };
-}
-
 export function buildActiveStaffQuery(): Query<'users'> {
   const staffRoles = ROLES.filter((role) => role !== 'learner');
   return {

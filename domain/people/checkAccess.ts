@@ -14,13 +14,22 @@ export interface TokenClaims {
 /** Throws when the user document has been deactivated or has changed since the token was issued. */
 export function assertSignInCurrent(user: User | null, claims: TokenClaims): asserts user is User {
   if (!user?.active) {
-    throw new AppError('common.account_disabled', 'the user document is missing or has active false');
+    throw new AppError(
+      'common.account_disabled',
+      'the user document is missing or has active false',
+    );
   }
   if (claims.role !== user.role || claims.providerId !== user.providerId) {
-    throw new AppError('common.unauthenticated', `the role or providerId claim does not match users/${user.id}`);
+    throw new AppError(
+      'common.unauthenticated',
+      `the role or providerId claim does not match users/${user.id}`,
+    );
   }
   if (user.mfaResetAt && claims.authTime < user.mfaResetAt) {
-    throw new AppError('common.unauthenticated', `authTime ${claims.authTime} precedes mfaResetAt ${user.mfaResetAt}`);
+    throw new AppError(
+      'common.unauthenticated',
+      `authTime ${claims.authTime} precedes mfaResetAt ${user.mfaResetAt}`,
+    );
   }
 }
 

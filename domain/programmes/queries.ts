@@ -1,8 +1,14 @@
 import type { Query } from '@/domain/database/query';
+import type { Programme } from './types';
 
-/** Includes archived programmes. */
-export function buildProgrammesQuery(): Query<'programmes'> {
-  return { collection: 'programmes', filters: [], orderBy: [['title', 'asc']] };
+export function buildProgrammesQuery({
+  archived,
+}: Pick<Programme, 'archived'>): Query<'programmes'> {
+  return {
+    collection: 'programmes',
+    filters: [['archived', '==', archived]],
+    orderBy: [['title', 'asc']],
+  };
 }
 
 export function buildProgrammeCohortsQuery(programmeId: string): Query<'cohorts'> {
