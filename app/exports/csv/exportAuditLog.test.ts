@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto';
 import { sampleUserByRole } from '@/demo/sampleData/users';
+import { appendPendingEvents } from '@/domain/audit/appendPendingEvents';
 import { parseCsv, runExport } from '@/tests/support/builders/exports';
 import { submitTestEntry } from '@/tests/support/builders/logbook';
 import { createTestServer, createTestServerWithHistory } from '@/tests/support/testServer';
 import { exportAuditLog } from './exportAuditLog';
 
-// The recomputation follows docs/audit.md and docs/exports.md, and imports nothing from domain/audit.
+// The recomputation follows docs/audit.md and docs/exports.md, and uses nothing from domain/audit.
 
 const { admin } = sampleUserByRole;
 
@@ -58,6 +59,7 @@ describe('exportAuditLog', () => {
   it('gives the hashed value of an escaped cell when its tabs are removed', async () => {
     server = await createTestServer();
     await submitTestEntry(server, { id: '007', task: '=1+1;=2,-3\tRenée' });
+    await appendPendingEvents(server.database, admin.providerId);
     const rows = (await readExportedRows(server)).map((row) => ({
       ...row,
       entityId: row.entityId.replaceAll('\t', ''),
@@ -75,10 +77,13 @@ describe('exportAuditLog', () => {
     });
   });
 
-  it('exposes a payload that was altered in the database', async () => {
+  it.each([
+    ['altered', (payload) => ({ ...payload, label: 'Altered' })],
+    ['erased', () => null],
+  ])('exposes a payload that was %s in the database', async (_description, changePayload) => {
     const [event] = await server.listDocuments('auditEvents');
     await server.updateDocument('auditEvents', event.id, {
-      payload: { ...event.payload, label: 'Altered' },
+      payload: changePayload(event.payload),
     });
     const rows = await readExportedRows(server);
     const links = recomputeChain(rows);

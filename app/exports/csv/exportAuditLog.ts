@@ -1,5 +1,6 @@
 import stringifyCanonically from 'fast-json-stable-stringify';
 import { buildChainQuery } from '@/domain/audit/queries';
+import { sanitizeEvent } from '@/domain/audit/sanitizeEvent';
 import type { AuditEvent } from '@/domain/audit/types';
 import type { ShareableFile } from '@/services/sharing/SharingService';
 import { readRecordPages } from '../readRecords';
@@ -9,10 +10,10 @@ import { createCsv, type CsvColumn, type CsvExportContext } from './createCsv';
 const COLUMNS: CsvColumn<AuditEvent>[] = [
   ['sequenceNumber', (event) => event.sequenceNumber],
   ['at', (event) => event.at],
-  ['actorName', (event) => event.payload.actorName],
+  ['actorName', (event) => sanitizeEvent(event).payload.actorName],
   ['action', (event) => event.action],
-  ['label', (event) => event.payload.label],
-  ['subjectName', (event) => event.payload.subject?.fullName ?? null],
+  ['label', (event) => sanitizeEvent(event).payload.label],
+  ['subjectName', (event) => sanitizeEvent(event).payload.subject?.fullName ?? null],
   ['actorId', (event) => event.actorId],
   ['entity', (event) => event.entity],
   ['entityId', (event) => event.entityId],
