@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '@/tests/support/formActions';
 import { renderComponent } from '@/tests/support/renderComponent';
@@ -13,8 +13,8 @@ const ROWS = [
   { id: 'Gearbox', month: 'December' },
 ];
 
-function renderList(queryFields) {
-  return renderComponent(
+function buildList(queryFields) {
+  return (
     <ListScreen
       title="Sessions"
       query={{ data: undefined, error: null, updatedAt: 0, refetch: jest.fn(), ...queryFields }}
@@ -23,8 +23,12 @@ function renderList(queryFields) {
       getKey={(row) => row.id}
       getSectionTitle={(row) => row.month}
       renderRow={(row) => <ListRow title={row.id} />}
-    />,
+    />
   );
+}
+
+function renderList(queryFields) {
+  return renderComponent(buildList(queryFields));
 }
 
 it('shows a skeleton and no empty state while loading', async () => {
@@ -73,4 +77,14 @@ it('fetches the next page when the last row is visible', async () => {
   const fetchNextPage = jest.fn();
   await renderList({ data: ROWS, hasNextPage: true, isFetchingNextPage: false, fetchNextPage });
   await waitFor(() => expect(fetchNextPage).toHaveBeenCalled());
+});
+
+it('ignores the layout event of a row that a filter has removed', async () => {
+  await renderList({ data: ROWS });
+  let cell = screen.getByText('Gearbox');
+  while (!cell.props.onLayout) cell = cell.parent;
+  const { onLayout } = cell.props;
+  await screen.rerender(buildList({ data: ROWS.slice(0, 1) }));
+  await act(() => onLayout({ nativeEvent: { layout: { width: 300, height: 52 } } }));
+  expect(screen.getByText('Brakes')).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import { spacing } from '@/config/theme';
 import { CardSegment } from './CardSegment';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { ErrorBanner } from './ErrorBanner';
+import { ListCell } from './ListCell';
 import { buildListItems, type ListGrouping, type ListItem } from './listItems';
 import type { Loadable, PagedLoadable } from './Loadable';
 import { PullToRefresh } from './PullToRefresh';
@@ -83,6 +84,7 @@ export function QueryList<Row>({
     <FlashList
       data={items}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       // After a failure only Retry loads more, so an offline list does not request in a loop.
