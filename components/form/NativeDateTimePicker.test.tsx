@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -6,40 +7,49 @@ import { renderComponent } from '@/tests/support/renderComponent';
 
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 
-async function renderPicker(mode, value) {
-  const onConfirm = jest.fn();
-  await renderComponent(
+function buildPicker(mode, value, onConfirm = jest.fn()) {
+  return (
     <NativeDateTimePicker
       mode={mode}
       title="Start"
       value={value}
       onConfirm={onConfirm}
       onDismiss={jest.fn()}
-    />,
+    />
   );
-  const [picker] = screen.container.queryAll((element) => element.type === 'DateTimePicker');
-  return { picker, onConfirm };
 }
 
+const getDialogOptions = () => DateTimePickerAndroid.open.mock.lastCall[0];
+
+beforeEach(() => DateTimePickerAndroid.open.mockClear());
 afterEach(() => jest.restoreAllMocks());
 
 it('opens on the given date in the time zone of the phone', async () => {
-  const { picker } = await renderPicker('date', '2027-01-08');
-  expect(picker.props.value).toEqual(new Date(2027, 0, 8));
+  await renderComponent(buildPicker('date', '2027-01-08'));
+  expect(getDialogOptions().value).toEqual(new Date(2027, 0, 8));
 });
 
 it.each([
   ['date', '2027-01-08'],
   ['time', '23:30'],
 ])('confirms the %s that the Android dialog displayed', async (mode, expected) => {
-  const { picker, onConfirm } = await renderPicker(mode, null);
-  await fireEvent(picker, 'valueChange', {}, new Date(2027, 0, 8, 23, 30));
+  const onConfirm = jest.fn();
+  await renderComponent(buildPicker(mode, null, onConfirm));
+  getDialogOptions().onValueChange({}, new Date(2027, 0, 8, 23, 30));
   expect(onConfirm).toHaveBeenCalledWith(expected);
+});
+
+it('does not reset the Android dialog when the form re-renders', async () => {
+  await renderComponent(buildPicker('time', '08:00'));
+  await screen.rerender(buildPicker('time', '08:00'));
+  expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
 });
 
 it('confirms only the last selection on iOS, when Done is pressed', async () => {
   jest.replaceProperty(Platform, 'OS', 'ios');
-  const { picker, onConfirm } = await renderPicker('time', '08:00');
+  const onConfirm = jest.fn();
+  await renderComponent(buildPicker('time', '08:00', onConfirm));
+  const [picker] = screen.container.queryAll((element) => element.type === 'DateTimePicker');
   await fireEvent(picker, 'valueChange', {}, new Date(2027, 0, 8, 9, 0));
   await fireEvent(picker, 'valueChange', {}, new Date(2027, 0, 8, 9, 15));
   await pressButton('Done');

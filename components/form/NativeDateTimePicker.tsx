@@ -1,7 +1,7 @@
-import PlatformPicker from '@react-native-community/datetimepicker';
+import PlatformPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -22,52 +22,63 @@ function parseValue(mode: DateTimePickerProps['mode'], value: string | null): Da
   return parseISO(mode === 'date' ? (value ?? today) : `${today}T${value ?? DEFAULT_TIME}`);
 }
 
-export function NativeDateTimePicker({
-  mode,
-  title,
-  value,
-  minimumDate,
-  maximumDate,
-  onConfirm,
-  onDismiss,
-}: DateTimePickerProps): ReactElement {
-  const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
-  const [selection, setSelection] = useState(() => parseValue(mode, value));
-  const pickerProps = {
-    mode,
-    value: selection,
+function parseRange({ minimumDate, maximumDate }: DateTimePickerProps): {
+  minimumDate?: Date;
+  maximumDate?: Date;
+} {
+  return {
     minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
     maximumDate: maximumDate ? parseISO(`${maximumDate}T23:59`) : undefined,
   };
+}
 
-  function confirmSelection(date: Date): void {
-    onConfirm(lightFormat(date, VALUE_FORMATS[mode]));
-  }
+/** Opens the dialog once: the library's component resets the user's selection when it re-renders. */
+function AndroidPicker(props: DateTimePickerProps): null {
+  const { mode, value, onConfirm, onDismiss } = props;
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...parseRange(props),
+      mode,
+      value: parseValue(mode, value),
+      is24Hour: true,
+      onValueChange: (_event, date) => onConfirm(lightFormat(date, VALUE_FORMATS[mode])),
+      onDismiss,
+      onError: onDismiss,
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
 
-  // Android opens its own dialog; iOS renders a view that needs a container.
-  if (Platform.OS === 'android') {
-    return (
-      <PlatformPicker
-        {...pickerProps}
-        is24Hour
-        onValueChange={(_event, date) => confirmSelection(date)}
-        onDismiss={onDismiss}
-      />
-    );
-  }
+function IosPicker(props: DateTimePickerProps): ReactElement {
+  const { mode, title, value, onConfirm, onDismiss } = props;
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const [selection, setSelection] = useState(() => parseValue(mode, value));
   return (
     <BottomSheet title={title} onDismiss={onDismiss}>
       <Stack align="center">
         <PlatformPicker
-          {...pickerProps}
+          {...parseRange(props)}
+          mode={mode}
+          value={selection}
           display={mode === 'date' ? 'inline' : 'spinner'}
           accentColor={colors.primary}
           themeVariant={isDark ? 'dark' : 'light'}
           onValueChange={(_event, date) => setSelection(date)}
         />
       </Stack>
-      <Button label={t('common.done')} onPress={() => confirmSelection(selection)} />
+      <Button
+        label={t('common.done')}
+        onPress={() => onConfirm(lightFormat(selection, VALUE_FORMATS[mode]))}
+      />
     </BottomSheet>
   );
+}
+
+export function NativeDateTimePicker(props: DateTimePickerProps): ReactElement {
+  return Platform.OS === 'android' ? <AndroidPicker {...props} /> : <IosPicker {...props} />;
 }
