@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { PrivacyScreen } from '@/app/settings/PrivacyScreen';
+import { renderInErrorBoundary } from '@/components/ScreenErrorBoundary';
 import { useTheme } from '@/components/useTheme';
 import { createNavigationTheme } from '@/config/themeAdapters';
 import { useAuthStore } from '@/contexts/AuthContext';
@@ -26,7 +27,10 @@ export function SignInFlow({ onStartDemo }: { onStartDemo: () => void }): ReactE
   return (
     <QueryClientProvider client={queryClient}>
       <NavigationContainer theme={createNavigationTheme(theme)}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={renderInErrorBoundary}
+        >
           {authState.status === 'codeRequired' ? (
             <>
               {!authState.user.mfaEnrolled && (
