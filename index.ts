@@ -4,11 +4,13 @@ import { createElement } from 'react';
 import { AppRoot } from '@/app/AppRoot';
 import { firebaseSettings } from '@/config/environment';
 import { createServices } from '@/services/createServices';
+import { deleteTemporaryFiles } from '@/services/files/deleteTemporaryFiles';
 import { connectFirebase } from '@/services/firebase/connectFirebase';
 import { secureStorage } from '@/services/storage/secureStorage';
 
 void preventAutoHideAsync();
 
 const services = createServices(connectFirebase(firebaseSettings, secureStorage));
+void deleteTemporaryFiles(services.cacheDirectory, services.clock.getNow());
 
 registerRootComponent(() => createElement(AppRoot, { services, onReady: hideSplashScreen }));

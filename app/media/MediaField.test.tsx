@@ -3,6 +3,7 @@ import { CameraView } from 'expo-camera';
 import { useEffect, useImperativeHandle, useState } from 'react';
 import { Linking } from 'react-native';
 import { MAX_FILE_BYTES } from '@/domain/media/limits';
+import { MediaPermissionError } from '@/services/files/FileServices';
 import { pressButton } from '@/tests/support/formActions';
 import { addFiles, takePhoto } from '@/tests/support/pages/media';
 import { createLearnerServices, renderInSession } from '@/tests/support/renderInSession';
@@ -90,6 +91,14 @@ it.each([
   await screen.findByText(title);
   await pressButton('Open settings');
   expect(openSettings).toHaveBeenCalled();
+});
+
+it('explains a permission that the camera itself was denied', async () => {
+  jest
+    .spyOn(services.filePicker, 'takePhoto')
+    .mockRejectedValue(new MediaPermissionError('library'));
+  await pressButton('Take photo');
+  expect(await screen.findByText('Photo access is off')).toBeOnTheScreen();
 });
 
 describe('after the app was ended while the camera was open', () => {

@@ -4,7 +4,11 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { assertFileSelection, assertVideoDuration } from '@/domain/media/fileRules';
 import type { AnyFile, LocalFile, MediaPurpose } from '@/domain/media/types';
-import type { MediaPermission, PickedFile } from '@/services/files/FileServices';
+import {
+  MediaPermissionError,
+  type MediaPermission,
+  type PickedFile,
+} from '@/services/files/FileServices';
 import { findDeniedPermission, pickFiles, type FileSource } from '@/services/media/fileSources';
 import { PENDING_PICK_KIND, type PendingPick } from '@/services/media/pickRecovery';
 
@@ -92,10 +96,18 @@ export function useMediaCapture({
     onBusyChange?.(isNowBusy);
   }
 
+  function showFailure(failure: unknown): void {
+    if (failure instanceof MediaPermissionError) {
+      setDeniedPermission(failure.permission);
+    } else {
+      setError(failure);
+    }
+  }
+
   function trackTask(task: Promise<void>): void {
     setError(null);
     changeBusyState(true);
-    void task.catch(setError).then(() => changeBusyState(false));
+    void task.catch(showFailure).then(() => changeBusyState(false));
   }
 
   function closeRecorder(recorderError: unknown = null): void {

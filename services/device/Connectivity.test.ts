@@ -9,6 +9,11 @@ function collectChanges(netInfoStates) {
 }
 
 describe('netInfoConnectivity', () => {
+  it('sends no reachability request', () => {
+    const [{ reachabilityShouldRun }] = NetInfo.configure.mock.lastCall;
+    expect(reachabilityShouldRun()).toBe(false);
+  });
+
   it('treats an unknown connection as connected', async () => {
     NetInfo.fetch.mockResolvedValueOnce({ type: 'unknown', isConnected: null });
     expect(await netInfoConnectivity.getState()).toEqual({ isConnected: true, isWifi: false });

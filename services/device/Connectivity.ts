@@ -1,6 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import type { Unsubscribe } from '@/domain/common/types';
 
+// On iOS, NetInfo otherwise polls a Google server every minute for a result that is not used here.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 export interface NetworkState {
   /** A hint only: a connected phone may have no route. A request's outcome decides. */
   isConnected: boolean;

@@ -27,6 +27,13 @@ export interface FileDirectory {
 
 export type MediaPermission = 'camera' | 'microphone' | 'library';
 
+/** A picker needed a permission other than the one that was requested for it. */
+export class MediaPermissionError extends Error {
+  constructor(readonly permission: MediaPermission) {
+    super(`permission ${permission} was denied`);
+  }
+}
+
 /** A file in a temporary location, which the system may delete. */
 export interface PickedFile {
   uri: string;

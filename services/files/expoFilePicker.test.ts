@@ -88,3 +88,8 @@ it.each([
   getPendingResultAsync.mockResolvedValue(result);
   expect(await expoFilePicker.recoverPendingFiles()).toHaveLength(expectedCount);
 });
+
+it('reports the storage permission that the camera needs up to Android 9', async () => {
+  launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  await expect(expoFilePicker.takePhoto()).rejects.toMatchObject({ permission: 'library' });
+});

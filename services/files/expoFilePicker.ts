@@ -9,7 +9,12 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import { findFileTypeByName, JPEG_CONTENT_TYPE } from '@/domain/media/fileTypes';
-import type { FilePicker, MediaPermission, PickedFile } from './FileServices';
+import {
+  MediaPermissionError,
+  type FilePicker,
+  type MediaPermission,
+  type PickedFile,
+} from './FileServices';
 
 const PERMISSION_REQUESTS: Record<MediaPermission, () => Promise<{ granted: boolean }>> = {
   camera: () => requestCameraPermissionsAsync(),
@@ -34,7 +39,13 @@ export const expoFilePicker: FilePicker = {
   },
 
   async takePhoto() {
-    return listPickedFiles(await launchCameraAsync({ mediaTypes: ['images'] }));
+    const result = await launchCameraAsync({ mediaTypes: ['images'] }).catch((error) => {
+      // Up to Android 9, the camera also asks for the storage permission that the library uses.
+      throw error.code === 'ERR_USER_REJECTED_PERMISSIONS'
+        ? new MediaPermissionError('library')
+        : error;
+    });
+    return listPickedFiles(result);
   },
 
   async pickFromLibrary({ allowsVideo, maxCount }) {
