@@ -9,6 +9,7 @@ import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 import { useTheme } from './useTheme';
 
 type BannerTone = 'offline' | 'info' | 'success' | 'warning' | 'error';
@@ -32,6 +33,7 @@ interface BannerProps {
 export function Banner({ tone, title, message, icon, action }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { icon: toneIcon, content, fill } = TONE_STYLES[tone];
+  useAnnouncement(tone === 'error' ? (title ?? message) : undefined);
   return (
     <Row gap={10} style={[styles.banner, { backgroundColor: colors[fill] }]}>
       <Icon name={icon ?? toneIcon} size={20} color={content} />

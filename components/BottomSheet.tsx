@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '@/config/theme';
 
 import { IconButton } from './IconButton';
-import { Overlay } from './Overlay';
+import { Overlay, useMaxModalHeight } from './Overlay';
 import { Row } from './Row';
 import { Text } from './Text';
 import { useSlideIn } from './useSlideIn';
@@ -25,19 +25,20 @@ export function BottomSheet({ title, onDismiss, children }: BottomSheetProps): R
   const { colors } = useTheme();
   const translateY = useSlideIn();
   const insets = useSafeAreaInsets();
+  const maxHeight = useMaxModalHeight();
   return (
-    <Overlay>
+    <Overlay isModal>
       <Modal
         visible
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={styles.modal}
-        contentContainerStyle={styles.container}
       >
         <Animated.View
           style={[
             styles.sheet,
             {
+              maxHeight,
               backgroundColor: colors.surface,
               paddingBottom: insets.bottom + spacing.gap,
               transform: [{ translateY }],
@@ -59,9 +60,7 @@ export function BottomSheet({ title, onDismiss, children }: BottomSheetProps): R
 
 const styles = StyleSheet.create({
   modal: { justifyContent: 'flex-end', marginBottom: 0 },
-  container: { maxHeight: '90%' },
   sheet: {
-    flexShrink: 1,
     gap: spacing.small,
     paddingTop: spacing.card,
     paddingHorizontal: spacing.gutter,

@@ -27,6 +27,8 @@ export function ProgressBar({
   caption,
 }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
+  // Native code converts aria-valuenow to an integer, so the NaN of 0 ÷ 0 must not reach it.
+  const filledPercent = Math.min(percent || 0, 100);
   return (
     <Row>
       <View
@@ -35,10 +37,10 @@ export function ProgressBar({
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={100}
-        aria-valuenow={Math.min(Math.floor(percent), 100)}
+        aria-valuenow={Math.floor(filledPercent)}
         style={[styles.track, { backgroundColor: colors.divider }]}
       >
-        <View style={{ width: `${percent}%`, backgroundColor: colors[color] }} />
+        <View style={{ width: `${filledPercent}%`, backgroundColor: colors[color] }} />
         {pendingPercent > 0 && (
           <View
             style={[

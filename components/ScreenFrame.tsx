@@ -1,14 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/config/theme';
 
 import { BottomControlsContext } from './BottomControlsContext';
 import { FLOATING_BUTTON_HEIGHT } from './FloatingButton';
 import { ScrollPaddingContext } from './ScrollPaddingContext';
+import { useKeyboardOverlap } from './useKeyboardOverlap';
 import { useTheme } from './useTheme';
 
 export interface ScreenFrameProps {
@@ -31,22 +32,21 @@ function useReportedControlsHeight(height: number): void {
 export function ScreenFrame({ footer, floatingButton, children }: ScreenFrameProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const windowHeight = useSafeAreaFrame().height;
-  const [frameHeight, setFrameHeight] = useState(windowHeight);
+  const keyboardOverlap = useKeyboardOverlap();
   const [footerHeight, setFooterHeight] = useState(0);
-  const bottomInset = use(BottomTabBarHeightContext) ?? insets.bottom;
+  const bottomInset = Math.max(
+    (use(BottomTabBarHeightContext) ?? insets.bottom) - keyboardOverlap,
+    0,
+  );
   const contentInset = footer ? 0 : bottomInset;
   const floatingButtonInset = floatingButton ? FLOATING_BUTTON_HEIGHT + spacing.gap : 0;
   useReportedControlsHeight(
     (footer ? footerHeight : bottomInset) + floatingButtonInset - insets.bottom,
   );
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The height of whatever is above the navigator, such as the demo banner.
-      keyboardVerticalOffset={windowHeight - frameHeight}
-      onLayout={(event) => setFrameHeight(event.nativeEvent.layout.height)}
-      style={[styles.fill, { backgroundColor: colors.background }]}
+    <View
+      testID="screenFrame"
+      style={[styles.fill, { backgroundColor: colors.background, paddingBottom: keyboardOverlap }]}
     >
       <View style={styles.fill}>
         <ScrollPaddingContext value={contentInset + floatingButtonInset + spacing.gutter}>
@@ -73,7 +73,7 @@ export function ScreenFrame({ footer, floatingButton, children }: ScreenFramePro
           {footer}
         </View>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

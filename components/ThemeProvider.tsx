@@ -6,6 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import { darkTheme, lightTheme } from '@/config/theme';
 import { createPaperTheme } from '@/config/themeAdapters';
 
+import { ModalBackground } from './ModalBackground';
 import { ThemeContext } from './useTheme';
 
 export type Appearance = 'system' | 'light' | 'dark';
@@ -22,7 +23,9 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps): Rea
   return (
     <ThemeContext value={theme}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-      <PaperProvider theme={createPaperTheme(theme)}>{children}</PaperProvider>
+      <PaperProvider theme={createPaperTheme(theme)}>
+        <ModalBackground>{children}</ModalBackground>
+      </PaperProvider>
     </ThemeContext>
   );
 }

@@ -7,6 +7,7 @@ import { BottomControlsContext } from '@/components/BottomControlsContext';
 import { Overlay } from '@/components/Overlay';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useErrorMessage } from '@/components/useErrorMessage';
 import { radii, spacing } from '@/config/theme';
 
@@ -46,6 +47,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
   const [snackbars] = useState(() => createSnackbars(setNotice));
   const [controlsHeight, setControlsHeight] = useState(0);
   const isError = notice !== null && 'error' in notice;
+  useAnnouncement(notice?.title);
   return (
     <SnackbarContext value={snackbars}>
       <BottomControlsContext value={setControlsHeight}>{children}</BottomControlsContext>

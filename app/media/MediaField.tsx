@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FieldFrame, type FieldRef } from '@/components/form/FieldFrame';
 import { FieldMessage } from '@/components/form/FieldMessage';
 import { RowGroup } from '@/components/RowGroup';
-import { Stack } from '@/components/Stack';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useErrorMessage } from '@/components/useErrorMessage';
 import { useFormatters } from '@/components/useFormatters';
@@ -24,6 +24,7 @@ const LIMITS = {
 };
 
 interface MediaFieldProps extends MediaCaptureOptions {
+  ref?: FieldRef;
   errorMessage?: string;
 }
 
@@ -44,7 +45,7 @@ function WifiOnlySwitch({ uploadBytes }: { uploadBytes: number }): ReactElement 
 }
 
 /** The files of a form, with the controls that add and remove them within the limits of purpose. */
-export function MediaField({ errorMessage, ...options }: MediaFieldProps): ReactElement {
+export function MediaField({ ref, errorMessage, ...options }: MediaFieldProps): ReactElement {
   const { purpose, files } = options;
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
@@ -54,7 +55,7 @@ export function MediaField({ errorMessage, ...options }: MediaFieldProps): React
   const limitsHint = isFull ? undefined : t(`media.limits.${purpose}`, LIMITS);
   const uploadBytes = countLocalBytes(files);
   return (
-    <Stack gap={spacing.small}>
+    <FieldFrame ref={ref} gap={spacing.small}>
       <SelectedFiles
         files={files}
         isFull={isFull}
@@ -77,6 +78,6 @@ export function MediaField({ errorMessage, ...options }: MediaFieldProps): React
           onCancel={() => capture.closeRecorder()}
         />
       )}
-    </Stack>
+    </FieldFrame>
   );
 }

@@ -6,7 +6,7 @@ import { Dialog } from 'react-native-paper';
 import { radii, spacing } from '@/config/theme';
 
 import { Button } from '../Button';
-import { Overlay } from '../Overlay';
+import { Overlay, useMaxModalHeight } from '../Overlay';
 import { Row } from '../Row';
 import { Text } from '../Text';
 
@@ -38,15 +38,16 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
+  const maxHeight = useMaxModalHeight();
   return (
-    <Overlay>
+    <Overlay isModal>
       <Dialog
         visible
         testID="dialog"
         dismissable={isDismissable}
         dismissableBackButton
         onDismiss={onCancel}
-        style={styles.dialog}
+        style={[styles.dialog, { maxHeight }]}
       >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Text role="heading" variant="header">
@@ -75,7 +76,7 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', borderRadius: radii.tabBar },
+  dialog: { borderRadius: radii.tabBar },
   content: { gap: spacing.gap, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
   buttons: { marginTop: spacing.small },
   button: { flexGrow: 1, minWidth: 100, paddingHorizontal: spacing.gap, maxWidth: '100%' },

@@ -19,13 +19,17 @@ export function DateField<Values extends FieldValues, Output>({
   isClearable = false,
   ...inputProps
 }: FieldProps<Values, Output> & DateFieldProps): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   return (
     <DateTimeInput
       mode="date"
-      value={field.value}
-      onChange={field.onChange}
-      onClear={isClearable ? () => field.onChange(null) : undefined}
+      ref={ref}
+      value={value}
+      onChange={onChange}
+      onClear={isClearable ? () => onChange(null) : undefined}
       errorMessage={fieldState.error?.message}
       {...inputProps}
     />

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../Icon';
 import { Row } from '../Row';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 export interface FieldMessageProps {
   errorMessage?: string;
@@ -12,6 +13,7 @@ export interface FieldMessageProps {
 }
 
 export function FieldMessage({ errorMessage, hint }: FieldMessageProps): ReactElement | null {
+  useAnnouncement(errorMessage);
   if (errorMessage) {
     return (
       <Row accessible role="alert" aria-live="polite" gap={6} align="flex-start">

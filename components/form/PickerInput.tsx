@@ -7,13 +7,14 @@ import { sizes, spacing } from '@/config/theme';
 import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
-import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { FieldFrame, type FieldRef } from './FieldFrame';
 import { FieldMessage, type FieldMessageProps } from './FieldMessage';
 import { OutlinedInput } from './OutlinedInput';
 
 export interface PickerAppearanceProps extends FieldMessageProps {
+  ref?: FieldRef;
   label: string;
   isDisabled?: boolean;
   /** False marks the outline only, for fields that share one FieldMessage. */
@@ -31,6 +32,7 @@ interface PickerInputProps extends PickerAppearanceProps {
 
 /** A button that looks like an outlined input and opens a picker. */
 export function PickerInput({
+  ref,
   label,
   valueText,
   icon,
@@ -50,7 +52,7 @@ export function PickerInput({
   }
 
   return (
-    <Stack gap={6} flex={flex}>
+    <FieldFrame ref={ref} flex={flex}>
       <Row gap={spacing.tiny}>
         <Touchable
           aria-label={label}
@@ -84,7 +86,7 @@ export function PickerInput({
         )}
       </Row>
       {hasMessage && <FieldMessage errorMessage={errorMessage} hint={hint} />}
-    </Stack>
+    </FieldFrame>
   );
 }
 

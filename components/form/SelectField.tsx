@@ -20,17 +20,21 @@ export function SelectField<Values extends FieldValues, Output, Value extends Op
   onValueChange,
   ...inputProps
 }: FieldProps<Values, Output> & SelectFieldProps<Value>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
 
-  function changeValue(value: Value): void {
-    if (value === field.value) return;
-    field.onChange(value);
-    onValueChange?.(value);
+  function changeValue(newValue: Value): void {
+    if (newValue === value) return;
+    onChange(newValue);
+    onValueChange?.(newValue);
   }
 
   return (
     <SelectInput<Value>
-      value={field.value}
+      ref={ref}
+      value={value}
       onChange={changeValue}
       errorMessage={fieldState.error?.message}
       {...inputProps}

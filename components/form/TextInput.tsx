@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput as PaperTextInput } from 'react-native-paper';
 
-import { Stack } from '../Stack';
+import { FieldFrame } from './FieldFrame';
 import { FieldMessage, type FieldMessageProps } from './FieldMessage';
 import { OutlinedInput, type OutlinedInputProps } from './OutlinedInput';
 
@@ -12,10 +12,13 @@ export function TextInput({
   errorMessage,
   hint,
   isPassword = false,
+  onFocus,
+  onBlur,
   ...inputProps
 }: TextInputProps): ReactElement {
   const { t } = useTranslation();
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
   const passwordProps: Partial<OutlinedInputProps> = {
     secureTextEntry: !isPasswordVisible,
     autoCapitalize: 'none',
@@ -32,9 +35,21 @@ export function TextInput({
     ),
   };
   return (
-    <Stack gap={6}>
-      <OutlinedInput error={!!errorMessage} {...(isPassword && passwordProps)} {...inputProps} />
+    <FieldFrame isFocused={isFocused}>
+      <OutlinedInput
+        error={!!errorMessage}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        {...(isPassword && passwordProps)}
+        {...inputProps}
+      />
       <FieldMessage errorMessage={errorMessage} hint={hint} />
-    </Stack>
+    </FieldFrame>
   );
 }

@@ -11,12 +11,16 @@ export function TimeField<Values extends FieldValues, Output>({
   name,
   ...inputProps
 }: FieldProps<Values, Output> & PickerAppearanceProps): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   return (
     <DateTimeInput
       mode="time"
-      value={field.value}
-      onChange={field.onChange}
+      ref={ref}
+      value={value}
+      onChange={onChange}
       errorMessage={fieldState.error?.message}
       {...inputProps}
     />
