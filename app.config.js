@@ -24,6 +24,9 @@ module.exports = {
     package: APPLICATION_ID,
     // Google's backup would copy training records out of South Africa.
     allowBackup: false,
+    // Without exact alarms, Android 12 and later may delay a class reminder by up to an hour.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -31,6 +34,8 @@ module.exports = {
     },
   },
   plugins: [
+    ['./config/plugins/withAndroidAccentColor', { light: '#C2410C', dark: '#FF8A37' }],
+    './config/plugins/withIosBackupExclusion',
     '@react-native-community/datetimepicker',
     'expo-asset',
     'expo-font',
@@ -51,7 +56,14 @@ module.exports = {
       },
     ],
     ['expo-localization', { supportedLocales: ['en', 'zu', 'af'] }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#C2410C' }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: '#C2410C',
+        enableRemoteNotifications: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
