@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useImperativeHandle, useState } from 'react';
 import { Linking } from 'react-native';
 import { MAX_FILE_BYTES } from '@/domain/media/limits';
@@ -11,6 +12,7 @@ import { createTestServer } from '@/tests/support/testServer';
 import { MediaField } from './MediaField';
 
 jest.mock('expo-camera', () => ({ CameraView: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const PHOTO = { name: 'photo.jpg' };
 let services;
@@ -162,6 +164,12 @@ describe('the video recorder', () => {
     expect(maxDuration).toBe(120);
     expect((videoBitrate * maxDuration) / 8).toBeLessThan(maxFileSize);
     expect(maxFileSize).toBeLessThan(MAX_FILE_BYTES);
+  });
+
+  it('keeps the screen on', async () => {
+    useKeepAwake.mockClear();
+    await startRecording();
+    expect(useKeepAwake).toHaveBeenCalled();
   });
 
   it('says when the camera fails', async () => {

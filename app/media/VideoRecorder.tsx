@@ -1,4 +1,5 @@
 import { CameraView, type CameraRecordingOptions } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -48,6 +49,8 @@ export function VideoRecorder({ onRecorded, onError, onCancel }: VideoRecorderPr
   const [elapsedSeconds, setElapsedSeconds] = useState(0);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const isRecording = status === 'recording';
+  // The screen timeout would otherwise end a long recording.
+  useKeepAwake();
 
   function reportError({ message }: { message: string }): void {
     onError(new AppError('media.recording_failed', message));
