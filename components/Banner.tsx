@@ -10,6 +10,7 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+import { useHasLargeText } from './useHasLargeText';
 import { useTheme } from './useTheme';
 
 type BannerTone = 'offline' | 'info' | 'success' | 'warning' | 'error';
@@ -33,6 +34,7 @@ interface BannerProps {
 export function Banner({ tone, title, message, icon, action }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { icon: toneIcon, content, fill } = TONE_STYLES[tone];
+  const hasLargeText = useHasLargeText();
   useAnnouncement(tone === 'error' ? (title ?? message) : undefined);
   return (
     <Row gap={10} style={[styles.banner, { backgroundColor: colors[fill] }]}>
@@ -55,7 +57,11 @@ export function Banner({ tone, title, message, icon, action }: BannerProps): Rea
         </Text>
       </Stack>
       {action && (
-        <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
+        <Touchable
+          aria-label={action.label}
+          onPress={action.onPress}
+          style={[styles.action, hasLargeText ? styles.wrappedAction : styles.inlineAction]}
+        >
           <Text variant="label" color={content} align="right" style={styles.actionLabel}>
             {action.label}
           </Text>
@@ -71,8 +77,9 @@ const styles = StyleSheet.create({
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: '35%',
     justifyContent: 'center',
   },
+  inlineAction: { maxWidth: '35%' },
+  wrappedAction: { width: '100%', marginTop: -spacing.gutter, marginBottom: spacing.tiny },
   actionLabel: { textDecorationLine: 'underline' },
 });

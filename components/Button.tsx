@@ -6,6 +6,7 @@ import { radii, sizes, spacing, type ColorName } from '@/config/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 import { useTheme } from './useTheme';
 
 type ButtonVariant = 'primary' | 'secondary' | 'text' | 'destructive';
@@ -20,7 +21,7 @@ interface ButtonProps extends Action {
   variant?: ButtonVariant;
   isLoading?: boolean;
   isDisabled?: boolean;
-  /** The button's share of a Row's width. */
+  /** The button's share of a Row's width. At large font sizes it wraps when its label does not fit. */
   flex?: number;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -48,6 +49,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { content, fill, border } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -57,7 +59,10 @@ export function Button({
       onPress={onPress}
       style={[
         styles.button,
-        flex !== undefined && { flex, paddingHorizontal: spacing.small },
+        flex !== undefined && [
+          styles.flexible,
+          { flexGrow: flex, flexBasis: hasLargeText ? 'auto' : 0 },
+        ],
         variant === 'text' && styles.textButton,
         fill && { backgroundColor: colors[fill] },
         border && { borderWidth: 1, borderColor: colors[border] },
@@ -66,7 +71,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[content]} />}
-      {!isLoading && icon && <Icon name={icon} size={20} color={content} />}
+      {!isLoading && !hasLargeText && icon && <Icon name={icon} size={20} color={content} />}
       <Text
         variant={variant === 'text' ? 'label' : 'button'}
         color={content}
@@ -90,6 +95,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.tiny,
     borderRadius: radii.control,
   },
+  flexible: { flexShrink: 1, paddingHorizontal: spacing.small },
   textButton: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, paddingHorizontal: 0 },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },

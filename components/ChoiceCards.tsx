@@ -25,7 +25,7 @@ export function ChoiceCards<Value extends string>({
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
   return (
-    <Row role="radiogroup" align="stretch" wrap={hasLargeText}>
+    <Row role="radiogroup" align="stretch">
       {options.map(({ value: optionValue, label, icon, tone = 'figure' }) => {
         const isSelected = optionValue === value;
         return (

@@ -17,6 +17,7 @@ export interface ListRowProps {
   titleColor?: ColorName;
   overline?: string;
   subtitle?: string;
+  /** Moves above the text at large font sizes. */
   leading?: ReactNode;
   /** Static content at the end of the row; moves under the text when space is short. */
   trailing?: ReactNode;
@@ -51,8 +52,9 @@ export function ListRow({
   const contentStyle = [styles.content, !isFlush && styles.padded];
   const content = (
     <>
-      {leading}
+      {!hasLargeText && leading}
       <Row flex={1} wrap gap={6}>
+        {hasLargeText && leading}
         <Stack gap={0} style={[styles.text, hasLargeText && styles.fullWidth]}>
           {!!overline && (
             <Text variant="chip" color="primary">

@@ -6,6 +6,7 @@ import { spacing } from '@/config/theme';
 import { Button, type Action } from './Button';
 import { Row } from './Row';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 
 interface SectionHeaderProps {
   title: string;
@@ -14,17 +15,23 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const endStyle = !hasLargeText && styles.end;
   return (
     <Row style={styles.header}>
-      <Text role="heading" variant="section" style={styles.title}>
+      <Text
+        role="heading"
+        variant="section"
+        style={hasLargeText ? styles.wrappingTitle : styles.title}
+      >
         {title}
       </Text>
       {!!detail && (
-        <Text variant="secondaryStrong" color="textSecondary" align="right" style={styles.detail}>
+        <Text variant="secondaryStrong" color="textSecondary" align="right" style={endStyle}>
           {detail}
         </Text>
       )}
-      {action && <Button variant="text" {...action} style={styles.action} />}
+      {action && <Button variant="text" {...action} style={[styles.action, endStyle]} />}
     </Row>
   );
 }
@@ -32,6 +39,7 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps): Re
 const styles = StyleSheet.create({
   header: { marginTop: spacing.small },
   title: { flex: 1 },
-  detail: { maxWidth: '55%' },
-  action: { maxWidth: '55%', marginVertical: -spacing.gap },
+  wrappingTitle: { flexGrow: 1, flexShrink: 1 },
+  end: { maxWidth: '55%' },
+  action: { marginVertical: -spacing.gap },
 });

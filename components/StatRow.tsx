@@ -18,14 +18,14 @@ export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
   const hasLargeText = useHasLargeText();
   return (
     <Card>
-      <Row align="flex-start" gap={spacing.tiny} wrap={hasLargeText}>
+      <Row align="flex-start" gap={spacing.tiny}>
         {stats.map(({ label, value, color = 'figure' }) => (
           <Stack
             key={label}
             accessible
             aria-label={`${value} ${label}`}
             gap={0}
-            style={{ flexGrow: 1, flexShrink: 1, flexBasis: hasLargeText ? '45%' : 'auto' }}
+            style={{ flexGrow: 1, flexShrink: 1, minWidth: hasLargeText ? '45%' : 0 }}
           >
             <Text variant="title" color={color} align="center">
               {value}

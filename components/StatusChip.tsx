@@ -19,7 +19,11 @@ export function StatusChip({ label, tone, icon }: StatusChipProps): ReactElement
   // The outer Row keeps the chip at its content's width inside a column.
   return (
     <Row>
-      <Row gap={spacing.tiny} style={[styles.chip, { backgroundColor: colors[`${tone}Fill`] }]}>
+      <Row
+        wrap={false}
+        gap={spacing.tiny}
+        style={[styles.chip, { backgroundColor: colors[`${tone}Fill`] }]}
+      >
         {icon && <Icon name={icon} size={14} color={tone} />}
         <Text variant="chip" color={tone} style={styles.label}>
           {label}

@@ -5,6 +5,9 @@ import { typography, type ColorName, type TextVariant } from '@/config/theme';
 
 import { useTheme } from './useTheme';
 
+// Headings grow less than body text, as on Android 14, so that their words fit on one line.
+const MAX_SCALED_FONT_SIZE = 38;
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -22,6 +25,9 @@ export function Text({
   const defaultColor = variant === 'secondary' || variant === 'caption' ? 'textSecondary' : 'text';
   return (
     <NativeText
+      maxFontSizeMultiplier={
+        MAX_SCALED_FONT_SIZE / Math.max(typography[variant].fontSize, typography.body.fontSize)
+      }
       {...textProps}
       style={[
         typography[variant],

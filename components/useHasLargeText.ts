@@ -1,8 +1,8 @@
-import { useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
 
-const LARGE_FONT_SCALE = 1.3;
+export const LargeTextContext = createContext(false);
 
 /** True when the system font is so large that side-by-side content must stack. */
 export function useHasLargeText(): boolean {
-  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  return use(LargeTextContext);
 }

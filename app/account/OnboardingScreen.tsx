@@ -7,6 +7,7 @@ import { Row } from '@/components/Row';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { spacing } from '@/config/theme';
 import { ONBOARDING_PAGES, OnboardingIllustration } from './OnboardingIllustration';
 
@@ -16,6 +17,7 @@ const TEXT_AND_FOOTER_HEIGHT = 470;
 export function OnboardingScreen({ onFinish }: { onFinish: () => void }): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const pagerRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [pageIndex, setPageIndex] = useState(0);
 
@@ -52,13 +54,15 @@ export function OnboardingScreen({ onFinish }: { onFinish: () => void }): ReactE
           <View key={page} aria-hidden={index !== pageIndex} style={[styles.pages, { width }]}>
             <HeroScreen
               hero={
-                <Stack
-                  aria-hidden
-                  justify="center"
-                  style={{ minHeight: height - TEXT_AND_FOOTER_HEIGHT }}
-                >
-                  <OnboardingIllustration page={page} />
-                </Stack>
+                !hasLargeText && (
+                  <Stack
+                    aria-hidden
+                    justify="center"
+                    style={{ minHeight: height - TEXT_AND_FOOTER_HEIGHT }}
+                  >
+                    <OnboardingIllustration page={page} />
+                  </Stack>
+                )
               }
             >
               <Stack gap={spacing.small} style={styles.text}>

@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { spacing } from '@/config/theme';
 import { useDocument } from '@/contexts/data/useDocument';
 import type { User } from '@/domain/people/types';
@@ -13,10 +14,11 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
   const provider = useDocument('providers', user.providerId).data;
   const roleName = t(`common.roles.${user.role}`);
+  const hasLargeText = useHasLargeText();
   return (
     <Card fill="hero">
       <Row gap={spacing.card}>
-        <Avatar name={user.fullName} size={60} />
+        {!hasLargeText && <Avatar name={user.fullName} size={60} />}
         <Stack flex={1} gap={2}>
           <Text variant="chip" color="heroAccent">
             {provider ? `${roleName} · ${provider.name}` : roleName}

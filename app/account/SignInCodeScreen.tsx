@@ -3,10 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
+import { FieldFrame } from '@/components/form/FieldFrame';
 import { FieldMessage } from '@/components/form/FieldMessage';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useErrorMessage } from '@/components/useErrorMessage';
+import { spacing } from '@/config/theme';
 import { useAuthStore } from '@/contexts/AuthContext';
 import { isTransientError } from '@/domain/common/errors';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
@@ -68,8 +70,10 @@ export function SignInCodeScreen({ email }: { email: string }): ReactElement {
         error={request.error}
         onRetry={isTransientError(request.error) ? resendCode : undefined}
       />
-      <CodeInput code={code} hasError={isRefused} onChange={changeCode} />
-      {isRefused && <FieldMessage errorMessage={getErrorMessage(verification.error)} />}
+      <FieldFrame isFocused gap={spacing.gap}>
+        <CodeInput code={code} hasError={isRefused} onChange={changeCode} />
+        {isRefused && <FieldMessage errorMessage={getErrorMessage(verification.error)} />}
+      </FieldFrame>
       {canRetry && (
         <ErrorBanner
           title={t('account.code.verifyError')}

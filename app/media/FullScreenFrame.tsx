@@ -38,7 +38,7 @@ export function FullScreenFrame({
       <SafeAreaProvider style={[styles.window, { backgroundColor: colors.media }]}>
         {children}
         <SafeAreaView style={[StyleSheet.absoluteFill, styles.overlay]}>
-          <Row justify="space-between" style={styles.bar}>
+          <Row wrap={false} justify="space-between" style={styles.bar}>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             <View style={[styles.title, { backgroundColor: colors.media }]}>
               <Text role="heading" variant="bodyStrong" color="onMedia" numberOfLines={1}>
