@@ -6,28 +6,16 @@ import { deleteExpiredUploads } from '@/domain/media/deleteExpiredUploads';
 import { CHUNK_BYTES, MAX_RANGE_BYTES } from '@/domain/media/limits';
 import { database } from '@/functions/src/common/database';
 import { createSignedUrl } from '@/functions/src/media/signedUrls';
-import { createHttpMediaServices } from '@/services/media/createHttpMediaServices';
-import { sendFile } from '@/tests/support/builders/media';
 import { describeMediaStoreContract } from '@/tests/support/mediaStoreContract';
 import { getIdToken, getPasswordIdToken } from './support/idTokens';
+import { createMediaServices, uploadFile } from './support/mediaServices';
 import { createTestProvider } from './support/testProvider';
-
-function createServices(idToken) {
-  return createHttpMediaServices({
-    functionsBaseUrl: getFunctionsBaseUrl(),
-    getIdToken: async () => idToken,
-  });
-}
 
 async function signInAs(role, existingProvider = undefined) {
   const provider = existingProvider ?? (await createTestProvider());
   const user = await provider.addUser(role);
   const idToken = await getIdToken(user);
-  return { provider, user, idToken, ...createServices(idToken) };
-}
-
-async function uploadFile({ mediaStore }, name = 'photo.jpg', bytes = createFileBytes(name)) {
-  return mediaStore.complete(await sendFile(mediaStore, name, bytes));
+  return { provider, user, idToken, ...createMediaServices(idToken) };
 }
 
 describeMediaStoreContract(async () => {
@@ -101,7 +89,7 @@ describe('access to evidence', () => {
 
   it('is denied to an assessor before the sign-in code', async () => {
     const idToken = await getPasswordIdToken(await owner.provider.addUser('assessor'));
-    await expect(createServices(idToken).mediaStore.getUrl(key)).rejects.toMatchObject({
+    await expect(createMediaServices(idToken).mediaStore.getUrl(key)).rejects.toMatchObject({
       code: 'common.unauthenticated',
     });
   });

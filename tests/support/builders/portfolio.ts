@@ -11,21 +11,27 @@ export function uploadPhotos(server, photoCount, owner = sampleUserByRole.learne
   );
 }
 
-/** Submits evidence with one photo for Brake systems, and returns the command's input. */
-export async function submitEvidence(server, overrides = {}, learner = sampleUserByRole.learner) {
-  const id = overrides.id ?? createId(testRandom);
-  const input = {
+/** fields must include enrolmentId and media. */
+export function buildEvidenceInput({ id = createId(testRandom), ...fields }) {
+  return {
     id,
     itemId: id,
-    enrolmentId: getSampleEnrolmentId(learner),
     moduleId: sampleModules.brakeSystems.id,
     task: 'Replace brake pads',
     title: 'Front pad replacement',
     description: 'Fitted new pads.',
     ownWorkDeclared: true,
+    ...fields,
+  };
+}
+
+/** Submits evidence with one photo for Brake systems, and returns the command's input. */
+export async function submitEvidence(server, overrides = {}, learner = sampleUserByRole.learner) {
+  const input = buildEvidenceInput({
+    enrolmentId: getSampleEnrolmentId(learner),
     media: overrides.media ?? (await uploadPhotos(server, 1, learner)),
     ...overrides,
-  };
+  });
   await server.runCommand(learner, 'submitEvidence', input);
   return input;
 }
