@@ -11,7 +11,9 @@ import {
   isUploadNeeded,
   listDocumentRequirements,
 } from '@/domain/documents/documentStatus';
+import { includeQueuedUploads } from '@/domain/documents/includeQueuedUploads';
 import type { Enrolment } from '@/domain/enrolments/types';
+import { useWaitingUploads } from './useQueuedDocument';
 
 interface OutstandingDocumentsCardProps {
   enrolment: Pick<Enrolment, 'id' | 'providerId'>;
@@ -24,13 +26,18 @@ export function OutstandingDocumentsCard({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
+  const waitingUploads = useWaitingUploads(enrolment.id);
   const { data: provider } = useDocument('providers', enrolment.providerId, { isLive: true });
   // Home's own listener keeps this query current.
   const { data: summary } = useDocument('progressSummaries', enrolment.id);
 
   const requirements =
     provider && summary
-      ? listDocumentRequirements(summary, provider.requiredDocumentTypes, today)
+      ? listDocumentRequirements(
+          includeQueuedUploads(summary, waitingUploads),
+          provider.requiredDocumentTypes,
+          today,
+        )
       : [];
   const hasOutstanding = requirements.some(isUploadNeeded);
   const typeNames = requirements

@@ -79,6 +79,13 @@ it('sends an offline upload after a restart and a reconnection', async () => {
   expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
 });
 
+it('does not count a document whose upload is waiting to sync as outstanding', async () => {
+  const { goOffline } = await renderDocuments();
+  await goOffline();
+  await sendDocumentPhoto(MEDICAL);
+  expect(await screen.findByText('2 documents outstanding')).toBeOnTheScreen();
+});
+
 it('discards a waiting upload after a confirmation', async () => {
   const { goOffline } = await renderDocuments();
   await goOffline();

@@ -17,7 +17,7 @@ export interface DocumentState {
   renewalStatus: 'uploaded' | 'rejected' | null;
 }
 
-export interface DocumentRequirement extends DocumentState {
+interface DocumentRequirement extends DocumentState {
   typeId: string;
   typeName: string;
 }
