@@ -23,7 +23,7 @@ export interface EditableLesson {
   storedLesson?: Lesson;
 }
 
-export interface ModuleLessons {
+interface ModuleLessons {
   module: Module;
   lessons: EditableLesson[];
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EnrolmentGate } from '@/app/home/EnrolmentGate';
 import type { RouteProps } from '@/app/navigation/useAppNavigation';
+import { ModuleTaskList } from '@/app/portfolio/ModuleTaskList';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
 import { RowGroup } from '@/components/RowGroup';
@@ -41,6 +42,7 @@ function ModuleDetail({ enrolment, moduleId }: ModuleDetailProps): ReactElement 
             <>
               <ModuleCard module={module} completedLessonIds={learning.completedLessonIds} />
               <LessonList module={module} learning={learning} />
+              <ModuleTaskList enrolment={enrolment} moduleId={moduleId} />
             </>
           ) : (
             <UnavailableContentState />
@@ -51,10 +53,16 @@ function ModuleDetail({ enrolment, moduleId }: ModuleDetailProps): ReactElement 
   );
 }
 
-function LessonList({ module, learning }: { module: Module; learning: Learning }): ReactElement {
+function LessonList({
+  module,
+  learning,
+}: {
+  module: Module;
+  learning: Learning;
+}): ReactElement | null {
   const { t } = useTranslation();
   if (module.publishedLessons.length === 0) {
-    return (
+    return module.tasks.length > 0 ? null : (
       <EmptyState
         icon="text-box-outline"
         title={t('learning.module.emptyTitle')}

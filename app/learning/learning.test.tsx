@@ -3,6 +3,7 @@ import { sampleModules } from '@/demo/sampleData/modules';
 import { sampleUserByRole } from '@/demo/sampleData/users';
 import { completeLesson, saveLesson } from '@/tests/support/builders/learning';
 import { uploadTestFile } from '@/tests/support/builders/media';
+import { submitEvidence } from '@/tests/support/builders/portfolio';
 import { chooseOption, pressButton } from '@/tests/support/formActions';
 import { openTab, renderApp } from '@/tests/support/renderApp';
 import { createTestServer } from '@/tests/support/testServer';
@@ -68,6 +69,26 @@ describe('My Learning', () => {
     await openLearning();
     await screen.findByText('Workplace fundamentals');
     expect(screen.queryByText('Foundational concepts')).toBeNull();
+  });
+});
+
+describe('the evidence tasks of a module', () => {
+  it('show the status of their evidence', async () => {
+    await submitEvidence(server, { task: 'Replace brake pads' });
+    await openLearning();
+    await pressButton(/PM-10/);
+    expect(await screen.findByRole('button', { name: /Replace brake pads/ })).toHaveTextContent(
+      /Submitted/,
+    );
+  });
+
+  it('start the capture form when they have no evidence', async () => {
+    await openLearning();
+    await pressButton(/PM-10/);
+    await pressButton(/Replace brake pads/);
+    expect(await screen.findByRole('button', { name: 'Task' })).toHaveAccessibilityValue({
+      text: 'Replace brake pads',
+    });
   });
 });
 

@@ -74,7 +74,7 @@ function EvidenceReview({ evidenceId, isSingleItem }: EvidenceReviewParams): Rea
           : t('portfolio.review.title')
       }
       footer={
-        canDecide && (
+        canDecide ? (
           <>
             <FieldMessage errorMessage={(errors.outcome ?? errors.comment)?.message} />
             <Button
@@ -83,6 +83,13 @@ function EvidenceReview({ evidenceId, isSingleItem }: EvidenceReviewParams): Rea
               onPress={handleSubmit((input) => execute(input))}
             />
           </>
+        ) : (
+          nextEvidence && (
+            <Button
+              label={t('portfolio.review.openNext')}
+              onPress={() => openReview(nextEvidence)}
+            />
+          )
         )
       }
     >

@@ -5,10 +5,11 @@ import { StatusChip } from '@/components/StatusChip';
 import type { Tone } from '@/config/theme';
 import type { EvidenceStatus } from '@/domain/portfolio/types';
 
-type DisplayedStatus = EvidenceStatus | 'draft';
+type DisplayedStatus = EvidenceStatus | 'draft' | 'queued';
 
 const STATUS_STYLES: Record<DisplayedStatus, { tone: Tone; icon: IconName }> = {
   draft: { tone: 'neutral', icon: 'pencil-outline' },
+  queued: { tone: 'neutral', icon: 'cloud-upload-outline' },
   submitted: { tone: 'info', icon: 'clock-outline' },
   competent: { tone: 'success', icon: 'check' },
   not_yet_competent: { tone: 'error', icon: 'refresh' },

@@ -8,17 +8,18 @@ import { FilterChips } from '@/components/FilterChips';
 import { FloatingButton } from '@/components/FloatingButton';
 import { ListScreen } from '@/components/ListScreen';
 import type { Enrolment } from '@/domain/enrolments/types';
+import { describeTaskCoverage } from './describeTaskCoverage';
 import { PortfolioRowCard } from './PortfolioRowCard';
 import {
-  countCoveredTasks,
   countRows,
-  findModule,
+  listModuleTasks,
   PORTFOLIO_FILTERS,
   type Portfolio,
   type PortfolioFilter,
 } from './portfolioRows';
 import { UnsentEvidenceCard } from './UnsentEvidenceCard';
 import { usePortfolio } from './usePortfolio';
+import { usePortfolioRows } from './usePortfolioRows';
 
 export function PortfolioScreen(): ReactElement {
   const { t } = useTranslation();
@@ -33,22 +34,15 @@ function EvidenceList({ enrolment }: { enrolment: Enrolment }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [filter, setFilter] = useState<PortfolioFilter>('all');
-  const { portfolio, unsentEvidence, rowsQuery } = usePortfolio(enrolment, filter);
+  const { portfolioQuery, unsentEvidence } = usePortfolio(enrolment);
+  const portfolio = portfolioQuery.data;
+  const rowsQuery = usePortfolioRows(enrolment, portfolioQuery, filter);
   const isEmpty = filter === 'all' && rowsQuery.data?.length === 0;
   const captureAction = {
     label: t('portfolio.capture'),
     icon: 'camera',
     onPress: () => navigation.navigate('EvidenceForm', {}),
   } satisfies Action;
-
-  function describeTaskCoverage(moduleId: string): string | undefined {
-    const module = portfolio && findModule(portfolio, moduleId);
-    if (!module || module.tasks.length === 0) {
-      return undefined;
-    }
-    const coveredCount = countCoveredTasks(portfolio, module);
-    return t('portfolio.coveredTasks', { coveredCount, count: module.tasks.length });
-  }
 
   return (
     <ListScreen
@@ -78,7 +72,9 @@ function EvidenceList({ enrolment }: { enrolment: Enrolment }): ReactElement {
       }}
       getKey={(row) => row.key}
       getSectionTitle={(row) => row.moduleLabel || t('portfolio.noModule')}
-      getSectionDetail={([row]) => describeTaskCoverage(row.moduleId)}
+      getSectionDetail={([row]) =>
+        portfolio && describeTaskCoverage(listModuleTasks(portfolio, row.moduleId), t)
+      }
       renderRow={(row) => <PortfolioRowCard row={row} />}
     />
   );

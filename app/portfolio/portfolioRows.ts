@@ -2,7 +2,11 @@ import { groupBy } from '@/domain/common/arrays';
 import type { Module } from '@/domain/learning/types';
 import { getModuleLabel } from '@/domain/logbook/getModuleLabel';
 import { getEvidenceModuleLabel } from '@/domain/portfolio/getEvidenceModuleLabel';
-import { listTasksWithoutEvidence } from '@/domain/portfolio/listTasksWithoutEvidence';
+import {
+  listTaskProgress,
+  type PortfolioItem,
+  type TaskProgress,
+} from '@/domain/portfolio/taskProgress';
 import type { Evidence, EvidenceStatus, EvidenceSummary } from '@/domain/portfolio/types';
 import type { UnsentEvidence } from './useUnsentEvidence';
 
@@ -31,8 +35,6 @@ type RowContent =
 /** moduleLabel is empty for a draft without a module. */
 export type PortfolioRow = RowContent & { key: string; moduleId: string; moduleLabel: string };
 
-type PortfolioItem = Omit<EvidenceSummary, 'status'> & { status: EvidenceStatus | 'queued' };
-
 /** Returns the latest version of every submitted or queued item. */
 function listItems({ evidenceByItemId, unsentEvidence }: Portfolio): PortfolioItem[] {
   const itemsById: Record<string, PortfolioItem> = { ...evidenceByItemId };
@@ -42,22 +44,23 @@ function listItems({ evidenceByItemId, unsentEvidence }: Portfolio): PortfolioIt
   return Object.values(itemsById);
 }
 
-/** A task whose only evidence was returned does not count. */
-export function countCoveredTasks(portfolio: Portfolio, module: Module): number {
-  const items = listItems(portfolio).filter(({ status }) => status !== 'not_yet_competent');
-  return module.tasks.length - listTasksWithoutEvidence(module, items).length;
+export function listModuleTasks(portfolio: Portfolio, moduleId: string): TaskProgress[] {
+  const module = findModule(portfolio, moduleId);
+  return module ? listTaskProgress(module, listItems(portfolio)) : [];
 }
 
 function listTaskRows(portfolio: Portfolio): PortfolioRow[] {
   const items = listItems(portfolio);
   return portfolio.modules.flatMap((module) =>
-    listTasksWithoutEvidence(module, items).map((task) => ({
-      type: 'task',
-      task,
-      key: `${module.id}/${task}`,
-      moduleId: module.id,
-      moduleLabel: getModuleLabel(module),
-    })),
+    listTaskProgress(module, items)
+      .filter(({ status }) => status === null)
+      .map(({ task }) => ({
+        type: 'task',
+        task,
+        key: `${module.id}/${task}`,
+        moduleId: module.id,
+        moduleLabel: getModuleLabel(module),
+      })),
   );
 }
 
@@ -86,7 +89,7 @@ export function includesStoredEvidence(filter: PortfolioFilter): boolean {
   return filter !== 'needed' && filter !== 'unsent';
 }
 
-export function findModule({ modules }: Portfolio, moduleId: string): Module | undefined {
+function findModule({ modules }: Portfolio, moduleId: string): Module | undefined {
   return modules.find(({ id }) => id === moduleId);
 }
 

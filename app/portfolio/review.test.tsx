@@ -65,6 +65,13 @@ describe('review', () => {
     expect(screen.queryByRole('radio', { name: 'Competent' })).toBeNull();
   });
 
+  it('offers the next item when another assessor has decided', async () => {
+    const secondAssessor = await addSecondAssessor(app.server);
+    await act(() => acceptEvidence(app.server, olderEvidence, secondAssessor));
+    await pressButton('Open next');
+    expect(await screen.findByRole('heading', { name: 'Newer job' })).toBeVisible();
+  });
+
   it('stays on the queue when a decision is confirmed after the assessor went back', async () => {
     const executeCommand = app.server.executeCommand.bind(app.server);
     let sendResponse;

@@ -20,8 +20,8 @@ const LINE_FORMATS = {
   note: { pattern: /^> /, createPrefix: () => '> ' },
 };
 
-export type InlineFormat = keyof typeof INLINE_FORMATS;
-export type LineFormat = keyof typeof LINE_FORMATS;
+type InlineFormat = keyof typeof INLINE_FORMATS;
+type LineFormat = keyof typeof LINE_FORMATS;
 
 /** Replaces range with replacement and selects the result. */
 function replaceRange(text: string, range: TextSelection, replacement: string): EditorState {

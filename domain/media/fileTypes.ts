@@ -1,6 +1,6 @@
 export type FileKind = 'photo' | 'video' | 'pdf' | 'office';
 
-export interface FileType {
+interface FileType {
   extension: string;
   contentType: string;
 }

@@ -30,7 +30,7 @@ export type RemoteFile = Pick<MediaFile, 'key' | 'name'>;
 /** Identifies the bytes of a file or of its thumbnail. */
 export type FileLocation = Pick<LocalFile, 'path'> | RemoteFile;
 
-export type UploadContent = Pick<MediaFile, 'contentType' | 'sha256'>;
+type UploadContent = Pick<MediaFile, 'contentType' | 'sha256'>;
 
 /** The document id is the media key. Closed to clients. */
 export interface MediaUpload extends ProviderDocument {

@@ -9,7 +9,7 @@ import type { MediaStore } from './MediaStore';
 
 type UploadsByPath = Record<string, UploadState>;
 
-export interface UploadHooks {
+interface UploadHooks {
   /** Runs before each request, and rejects to interrupt the upload. */
   assertCanSend(): Promise<void>;
   saveProgress(uploadsByPath: UploadsByPath): Promise<void>;

@@ -21,7 +21,7 @@ export interface DownloadedRange {
   totalBytes: number;
 }
 
-export interface MediaDownloader {
+interface MediaDownloader {
   /** Resolves to at most length bytes of the file at a URL from getUrl. */
   downloadRange(url: string, offset: number, length: number): Promise<DownloadedRange>;
 }
