@@ -1,3 +1,5 @@
+import { sampleModules } from '@/demo/sampleData/modules';
+import { updateDocument } from '@/domain/database/writes';
 import type { AppDriver } from '../AppDriver';
 import type { Scenario } from '../types';
 
@@ -35,6 +37,27 @@ export const scenarios: Scenario[] = [
   },
   { name: 'loading', role: 'learner', network: 'stalled', run: openLearning },
   { name: 'error', role: 'learner', network: 'failing', run: openLearning },
-  { name: 'module-empty', role: 'learner', path: 'modules/module-WM-01' },
+  {
+    name: 'module-tasks',
+    role: 'learner',
+    path: 'modules/module-PM-10',
+    run: (app) => app.scroll(),
+  },
+  { name: 'module-empty', role: 'learner', path: 'modules/module-KM-01', hasHistory: false },
+  {
+    name: 'long-title',
+    role: 'learner',
+    writes: [
+      updateDocument('modules', sampleModules.brakeSystems.id, {
+        title: 'Strip, inspect and rebuild hydraulic and pneumatic brake systems on heavy vehicles',
+      }),
+    ],
+    async run(app) {
+      await openLearning(app);
+      await app.capture('long-title-modules');
+      await app.tap(app.t('learning.continue'));
+      await app.capture('long-title-lesson');
+    },
+  },
   { name: 'lesson-unavailable', role: 'learner', path: 'lessons/lesson-PM-10-7' },
 ];

@@ -1,8 +1,8 @@
 import { sampleDocumentTypes } from '@/demo/sampleData/documents';
-import { sampleUserByRole } from '@/demo/sampleData/users';
 import type { FakeFilePicker } from '@/dev/fakes/FakeFilePicker';
 import { MAX_FILE_BYTES } from '@/domain/media/limits';
 import type { AppDriver } from '../AppDriver';
+import { prepareVideoPick } from '../prepareVideoPick';
 import type { Scenario } from '../types';
 
 type PickerSettings = Partial<Pick<FakeFilePicker, 'deniedPermission' | 'nextFiles'>>;
@@ -35,13 +35,29 @@ export const scenarios: Scenario[] = [
         await app.tap(app.t('media.sources.camera'));
       }
       await app.page.getByLabel(app.t('media.removePhoto', { number: 4 })).waitFor();
+      await app.scroll(-1000);
       await app.capture('photo-grid');
     },
   },
   {
-    name: 'gallery',
-    role: 'assessor',
-    run: (app) => app.tap(sampleUserByRole.learner.fullName),
+    name: 'video',
+    role: 'learner',
+    path: 'modules/module-PM-10',
+    async run(app) {
+      await app.tap('Adjust an air brake');
+      await prepareVideoPick(app);
+      await app.tap(app.t('media.sources.library'));
+      await app.waitForText(app.t('media.wifiOnly'));
+      await app.capture('video-field');
+      await app.fill(app.t('portfolio.form.title'), 'Slack adjuster test');
+      await app.fill(app.t('portfolio.form.description'), 'Set the free play and tested it.');
+      await app.tap(app.t('portfolio.form.declaration'));
+      await app.tap(app.t('common.submit'));
+      await app.tap(new RegExp(`Slack adjuster test.*${app.t('portfolio.status.submitted')}`));
+      await app.capture('video-poster');
+      await app.tap(app.t('media.playVideo', { size: '' }));
+      await app.capture('video-player');
+    },
   },
   {
     name: 'field',

@@ -1,3 +1,5 @@
+import { sampleModules } from '@/demo/sampleData/modules';
+import { sampleUserByRole } from '@/demo/sampleData/users';
 import type { AppDriver } from '../AppDriver';
 import type { Scenario } from '../types';
 
@@ -35,6 +37,24 @@ export const scenarios: Scenario[] = [
       await app.capture('list-offline');
       await app.tap('Bleeding the brake lines');
       await app.capture('detail-queued');
+    },
+  },
+  {
+    name: 'refused',
+    role: 'learner',
+    async run(app) {
+      await openPortfolio(app);
+      await app.tap('Cooling system pressure test');
+      await app.tap(app.t('portfolio.detail.resubmit'));
+      await app.tap(app.t('portfolio.form.declaration'));
+      await app.runCommand(sampleUserByRole.admin, 'setModuleStatus', {
+        moduleId: sampleModules.coolingSystems.id,
+        status: 'draft',
+      });
+      await app.tap(app.t('common.submit'));
+      await app.capture('list-failed');
+      await app.tap('Cooling system pressure test');
+      await app.capture('form-failed');
     },
   },
   {
