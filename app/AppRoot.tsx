@@ -5,7 +5,7 @@ import {
   type DateTimePickerProps,
 } from '@/components/form/DateTimePickerContext';
 import { NativeDateTimePicker } from '@/components/form/NativeDateTimePicker';
-import { ThemeProvider } from '@/components/ThemeProvider';
+import { ThemeProvider, type Appearance } from '@/components/ThemeProvider';
 import { AuthContext } from '@/contexts/AuthContext';
 import { DevicePreferencesContext } from '@/contexts/PreferencesContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
@@ -22,12 +22,14 @@ interface AppRootProps {
   dateTimePicker?: ComponentType<DateTimePickerProps>;
   /** Called once the first screen can render, which needs device storage and no network. */
   onReady?: () => void;
+  onAppearanceChange?: (appearance: Appearance) => void;
 }
 
 export function AppRoot({
   services,
   dateTimePicker = NativeDateTimePicker,
   onReady,
+  onAppearanceChange,
 }: AppRootProps): ReactElement {
   const [authStore] = useState(() => new AuthStore(services));
   const [preferenceStore] = useState(
@@ -36,6 +38,7 @@ export function AppRoot({
   const [isReady, setIsReady] = useState(false);
   const { appearance, language } = useObservable(preferenceStore);
   useAppLanguage(language);
+  useEffect(() => onAppearanceChange?.(appearance), [appearance, onAppearanceChange]);
 
   const markReady = useEffectEvent(() => {
     setIsReady(true);

@@ -3,6 +3,7 @@ import { use, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { AppRoot } from '@/app/AppRoot';
+import { applyAppearance } from '@/services/device/applyAppearance';
 
 import { createDevelopmentServices } from './createDevelopmentServices';
 import { createScenarioServices } from './screenshots/createScenarioServices';
@@ -18,6 +19,7 @@ function DevelopmentRoot(): ReactElement {
     <AppRoot
       services={use(pendingServices)}
       dateTimePicker={Platform.OS === 'web' ? BrowserDateTimePicker : undefined}
+      onAppearanceChange={Platform.OS === 'web' ? undefined : applyAppearance}
     />
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotificationManager } from '@/app/notifications/NotificationManager';
 import { Icon } from '@/components/Icon';
+import { renderInErrorBoundary } from '@/components/ScreenErrorBoundary';
 import { TabBar } from '@/components/TabBar';
 import { useSession } from '@/contexts/SessionContext';
 import { listTabRoutes } from './roleRoutes';
@@ -27,6 +28,7 @@ export function RoleTabs(): ReactElement {
       <NotificationManager />
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
+        screenLayout={renderInErrorBoundary}
         tabBar={(props) => <TabBar {...props} />}
       >
         {listTabRoutes(user.role).map(({ name, component }) => (

@@ -14,6 +14,7 @@ import { DEFAULT_USER_PREFERENCES } from '@/services/storage/preferences';
 import { PreferenceStore } from '@/services/storage/PreferenceStore';
 import { StorageNamespace } from '@/services/storage/StorageNamespace';
 
+import { emulateFontScale } from './emulateFontScale';
 import { SCENARIO_NOW, type NetworkCondition, type ScenarioSetup } from './types';
 
 async function createServer(
@@ -75,6 +76,6 @@ export async function createScenarioServices(
   }
 
   await setNetwork(setup.network ?? 'healthy');
-  globalThis.scenarioRuntime = { server, services, setNetwork };
+  globalThis.scenarioRuntime = { server, services, setFontScale: emulateFontScale(), setNetwork };
   return services;
 }

@@ -19,9 +19,13 @@ export interface ScenarioEnvironment {
   outputDirectory: string;
 }
 
-async function applyVariant(page: Page, { colorScheme, viewport }: Variant): Promise<void> {
+async function applyVariant(
+  page: Page,
+  { colorScheme, viewport, fontScale = 1 }: Variant,
+): Promise<void> {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
+  await page.evaluate((scale) => globalThis.scenarioRuntime.setFontScale(scale), fontScale);
   await page.waitForTimeout(RELAYOUT_TIME_MS);
 }
 

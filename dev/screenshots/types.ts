@@ -36,6 +36,7 @@ export interface Scenario extends ScenarioSetup {
 /** The objects behind the running app, which a scenario reaches through page.evaluate. */
 export interface ScenarioRuntime {
   setNetwork(condition: NetworkCondition): Promise<void>;
+  setFontScale(fontScale: number): void;
   server: MemoryServer;
   services: AppServices;
 }
@@ -44,6 +45,7 @@ export interface Variant {
   name: string;
   colorScheme: 'light' | 'dark';
   viewport: { width: number; height: number };
+  fontScale?: number;
 }
 
 export interface Screenshot {

@@ -14,4 +14,5 @@ export const VARIANTS: Variant[] = [
   { name: 'dark-390', colorScheme: 'dark', viewport: TYPICAL_PHONE },
   { name: 'dark-320', colorScheme: 'dark', viewport: SMALL_PHONE },
   { name: 'light-320', colorScheme: 'light', viewport: SMALL_PHONE },
+  { name: 'large-text', colorScheme: 'light', viewport: SMALL_PHONE, fontScale: 2 },
 ];
