@@ -43,6 +43,7 @@ export class AuthStore extends Observable<AuthState> {
   // A transition reads and writes device storage; two at once could open two sessions.
   private readonly runTransition = createSerialRunner();
   private authUserId: string | null = null;
+  private isRunning = false;
   private isSigningOut = false;
   private unsubscribeFromAuth?: Unsubscribe;
   private unsubscribeFromProfile?: Unsubscribe;
@@ -55,6 +56,7 @@ export class AuthStore extends Observable<AuthState> {
   /** Opens a returning user's session from the device alone. The server confirms it afterwards. */
   start(): Promise<void> {
     return this.runTransition(async () => {
+      this.isRunning = true;
       try {
         this.setValue(await this.restoreState());
       } catch (error) {
@@ -68,6 +70,7 @@ export class AuthStore extends Observable<AuthState> {
 
   stop(): Promise<void> {
     return this.runTransition(async () => {
+      this.isRunning = false;
       this.unsubscribeFromAuth?.();
       this.stopWatchingUser();
       this.getSession()?.close();
@@ -141,9 +144,14 @@ export class AuthStore extends Observable<AuthState> {
 
   /** Firebase Auth first finishes restoring its user, which takes up to 60 s on a stalled network. */
   private signOutOfFirebase(): Promise<void> {
-    const signOut = this.services.auth
-      .signOut()
-      .then(() => this.runTransition(() => this.removeStoredUser(SIGNING_OUT_KEY)));
+    const signOut = this.services.auth.signOut().then(() =>
+      this.runTransition(async () => {
+        // After stop, the key belongs to the next AuthStore.
+        if (this.isRunning) {
+          await this.removeStoredUser(SIGNING_OUT_KEY);
+        }
+      }),
+    );
     return logFailure('Signing out of Firebase Auth', signOut);
   }
 
