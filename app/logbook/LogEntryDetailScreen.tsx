@@ -17,7 +17,12 @@ import { useWorkplaceModuleOptions } from './useWorkplaceModuleOptions';
 function EditButtons({ row }: { row: LogbookRow }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { deleteRow, isDeleting } = useDeleteLogEntry(() => navigation.goBack());
+  const { deleteRow, isDeleting } = useDeleteLogEntry(() => {
+    // The learner may have left during the request.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  });
   return (
     <Row>
       <Button

@@ -71,7 +71,7 @@ export function LogEntryForm({ enrolment, row }: LogEntryFormProps): ReactElemen
   const isEnrolmentActive = enrolment.status === 'active';
 
   async function leaveIfStored(storing: Promise<boolean>): Promise<void> {
-    if (await storing) {
+    if ((await storing) && navigation.isFocused()) {
       allowLeaving();
       navigation.goBack();
     }

@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation, type RouteProps } from '@/app/navigation/useAppNavigation';
+import { useFormCommand } from '@/app/admin/useFormCommand';
+import type { RouteProps } from '@/app/navigation/useAppNavigation';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { useZodForm } from '@/components/form/useZodForm';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { combineLoadables } from '@/contexts/data/loadables';
-import { useCommand } from '@/contexts/data/useCommand';
-import { useSnackbar } from '@/contexts/SnackbarContext';
-import { useDiscardConfirmation } from '@/contexts/useDiscardConfirmation';
 import { isRegisterTaken } from '@/domain/attendance/registerStatus';
 import { sessionPlanSchema, type SessionPlan } from '@/domain/schedule/schemas';
 import { getSessionDetails } from '@/domain/schedule/sessionDetails';
@@ -28,22 +26,15 @@ function EditSessionForm({
   options: SessionFormOptions;
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { showMessage } = useSnackbar();
   const chooseScope = useSeriesScopeChoice();
   const { control, handleSubmit } = useZodForm(sessionPlanSchema, {
     details: getSessionDetails(session),
     repeatUntil: null,
   });
   const { isDirty } = useFormState({ control });
-  const { allowLeaving } = useDiscardConfirmation(isDirty);
-  const updateCommand = useCommand('updateSession', {
+  const updateCommand = useFormCommand('updateSession', {
+    isDirty,
     errorTitle: t('schedule.form.saveError'),
-    onSuccess: () => {
-      showMessage(t('common.saved'));
-      allowLeaving();
-      navigation.goBack();
-    },
   });
 
   async function saveSession({ details }: SessionPlan): Promise<void> {

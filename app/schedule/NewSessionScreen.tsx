@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useFormCommand } from '@/app/admin/useFormCommand';
 import { useAppNavigation, type RouteProps } from '@/app/navigation/useAppNavigation';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -9,10 +10,7 @@ import { useZodForm } from '@/components/form/useZodForm';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { combineLoadables } from '@/contexts/data/loadables';
-import { useCommand } from '@/contexts/data/useCommand';
 import { useRequiredDocument } from '@/contexts/data/useRequiredDocument';
-import { useSnackbar } from '@/contexts/SnackbarContext';
-import { useDiscardConfirmation } from '@/contexts/useDiscardConfirmation';
 import { useNewId } from '@/contexts/useNewId';
 import { useToday } from '@/contexts/useNow';
 import { sessionPlanSchema } from '@/domain/schedule/schemas';
@@ -28,8 +26,6 @@ function NewSessionForm({
   options: SessionFormOptions;
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { showMessage } = useSnackbar();
   const sessionId = useNewId();
   const today = useToday();
   const { facilitatorOptions } = options;
@@ -47,14 +43,10 @@ function NewSessionForm({
     repeatUntil: null,
   });
   const [date, repeatUntil] = useWatch({ control, name: ['details.date', 'repeatUntil'] });
-  const { allowLeaving } = useDiscardConfirmation(useFormState({ control }).isDirty);
-  const createCommand = useCommand('createSessions', {
+  const { isDirty } = useFormState({ control });
+  const createCommand = useFormCommand('createSessions', {
+    isDirty,
     errorTitle: t('schedule.form.saveError'),
-    onSuccess: ({ sessionCount }) => {
-      showMessage(t('schedule.form.created', { count: sessionCount }));
-      allowLeaving();
-      navigation.goBack();
-    },
   });
   return (
     <Screen

@@ -61,7 +61,6 @@ export const createSessions = defineCommand({
       auditEntries: sessions.map((session) =>
         createSessionAuditEntry('schedule.session_created', session),
       ),
-      result: { sessionCount },
     };
   },
 });
