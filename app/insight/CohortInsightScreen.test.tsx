@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { sampleCohort, sampleProvider } from '@/demo/sampleData/provider';
 import { sampleLearners, sampleUserByRole } from '@/demo/sampleData/users';
-import { buildMarks, scheduleSession, submitMarks } from '@/tests/support/builders/schedule';
+import { PAGE_SIZE } from '@/domain/database/query';
+import { updateDocument } from '@/domain/database/writes';
+import {
+  addLearners,
+  buildMarks,
+  scheduleSession,
+  submitMarks,
+} from '@/tests/support/builders/schedule';
 import { pressButton } from '@/tests/support/formActions';
 import { renderAppAtPath } from '@/tests/support/pages/schedule';
 import { createTestServer } from '@/tests/support/testServer';
@@ -44,9 +51,40 @@ describe('CohortInsightScreen', () => {
     expect(await findLearnerRow()).toHaveTextContent(/1 document outstanding/);
   });
 
+  it('lists a learner at risk before those who are behind on hours', async () => {
+    await renderInsight(facilitator);
+    const [firstRow] = await screen.findAllByRole('button', { name: /behind/ });
+    expect(firstRow).toHaveTextContent(/Sipho Mahlangu/);
+  });
+
   it('opens the learner of a row', async () => {
     await renderInsight(facilitator);
     await pressButton(/Sipho Mahlangu/);
     expect(await screen.findByText('Must attend the next 3 sessions to reach 75%.')).toBeVisible();
+  });
+});
+
+describe('a cohort of several pages', () => {
+  let lastLearner;
+
+  beforeEach(async () => {
+    lastLearner = (await addLearners(server, 3 * PAGE_SIZE)).at(-1);
+    const summaries = await server.listDocuments('progressSummaries');
+    await server.database.commitWrites(
+      summaries
+        .filter(({ learnerId }) => learnerId !== lastLearner.id)
+        .map(({ id }) =>
+          updateDocument('progressSummaries', id, { approvedMinutes: 72_000, isAtRisk: false }),
+        ),
+    );
+    await renderInsight(facilitator);
+  });
+
+  it('counts every learner', async () => {
+    expect(await screen.findByLabelText('98 Learners')).toBeVisible();
+  });
+
+  it('finds its only concern on the last page', async () => {
+    expect(await screen.findByText(lastLearner.fullName)).toBeVisible();
   });
 });

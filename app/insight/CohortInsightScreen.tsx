@@ -5,16 +5,17 @@ import type { RouteProps } from '@/app/navigation/useAppNavigation';
 import { CohortHeading } from '@/app/schedule/CohortHeading';
 import { ListScreen } from '@/components/ListScreen';
 import { StatRow } from '@/components/StatRow';
-import { mapLoadable } from '@/contexts/data/loadables';
+import { useFormatters } from '@/components/useFormatters';
+import { combineLoadables, mapLoadable } from '@/contexts/data/loadables';
 import { ConcernRow } from './ConcernRow';
 import { useCohortInsight, type CohortInsight } from './useCohortInsight';
+import { useLearnerConcerns } from './useLearnerConcerns';
 import { WeeklyAttendanceCard } from './WeeklyAttendanceCard';
 
 function InsightHeader({ insight }: { insight: CohortInsight }): ReactElement {
   const { t } = useTranslation();
-  const { cohort, learnerCount, weeks, concerns } = insight;
-  const atRiskCount = concerns.filter(({ summary }) => summary.isAtRisk).length;
-  const behindCount = concerns.filter(({ minutesBehind }) => minutesBehind > 0).length;
+  const { formatPercent } = useFormatters();
+  const { cohort, learnerCount, atRiskCount, weeks, attendance } = insight;
   return (
     <>
       <CohortHeading cohort={cohort} />
@@ -27,9 +28,9 @@ function InsightHeader({ insight }: { insight: CohortInsight }): ReactElement {
             color: atRiskCount > 0 ? 'error' : 'figure',
           },
           {
-            label: t('insight.stats.hoursBehind'),
-            value: behindCount,
-            color: behindCount > 0 ? 'warning' : 'figure',
+            label: t('insight.stats.attendance', { weekCount: weeks.length }),
+            value: formatPercent(attendance.percent, 1),
+            color: attendance.isAtRisk ? 'error' : 'figure',
           },
         ]}
       />
@@ -41,13 +42,15 @@ function InsightHeader({ insight }: { insight: CohortInsight }): ReactElement {
 export function CohortInsightScreen({ route }: RouteProps<'CohortInsight'>): ReactElement {
   const { t } = useTranslation();
   const insightQuery = useCohortInsight(route.params.cohortId);
+  const concernsQuery = useLearnerConcerns(route.params.cohortId);
+  const screenQuery = combineLoadables({ insight: insightQuery, concerns: concernsQuery });
   const insight = insightQuery.data;
   return (
     <ListScreen
       title={t('insight.title')}
       actions={insight && <RegisterExportButton cohort={insight.cohort} />}
       header={insight && <InsightHeader insight={insight} />}
-      query={mapLoadable(insightQuery, ({ concerns }) => concerns)}
+      query={{ ...concernsQuery, ...mapLoadable(screenQuery, ({ concerns }) => concerns) }}
       errorTitle={t('insight.loadError')}
       empty={{
         icon: 'check-circle-outline',

@@ -1,45 +1,38 @@
 import type { Loadable } from '@/components/Loadable';
 import { combineLoadables, mapLoadable } from '@/contexts/data/loadables';
-import { useDocuments } from '@/contexts/data/useDocuments';
+import { useDocumentCount, useDocuments } from '@/contexts/data/useDocuments';
 import { useRequiredDocument } from '@/contexts/data/useRequiredDocument';
-import { useSession } from '@/contexts/SessionContext';
 import { useToday } from '@/contexts/useNow';
-import { buildCohortLearnersQuery } from '@/domain/attendance/queries';
-import { listLearnerConcerns, type LearnerConcerns } from '@/domain/insight/listLearnerConcerns';
+import type { Attendance } from '@/domain/attendance/calculateAttendance';
+import { buildCohortLearnersQuery, buildLearnersAtRiskQuery } from '@/domain/attendance/queries';
 import { buildAttendanceWeeksQuery } from '@/domain/insight/queries';
-import { listWeeklyAttendance, type WeeklyAttendance } from '@/domain/insight/weeklyAttendance';
+import {
+  calculateChartAttendance,
+  listWeeklyAttendance,
+  type WeeklyAttendance,
+} from '@/domain/insight/weeklyAttendance';
 import type { Cohort } from '@/domain/programmes/types';
 
 export interface CohortInsight {
   cohort: Cohort;
   learnerCount: number;
+  atRiskCount: number;
   weeks: WeeklyAttendance[];
-  concerns: LearnerConcerns[];
+  /** Over all of weeks. */
+  attendance: Attendance;
 }
 
-/** Reads one summary per active learner and one document per week, and no training record. */
 export function useCohortInsight(cohortId: string): Loadable<CohortInsight> {
-  const { user } = useSession();
   const today = useToday();
-  const cohortQuery = useRequiredDocument('cohorts', cohortId);
   const sourcesQuery = combineLoadables({
-    cohort: cohortQuery,
-    programme: useRequiredDocument('programmes', cohortQuery.data?.programmeId),
-    provider: useRequiredDocument('providers', user.providerId),
-    summaries: useDocuments(buildCohortLearnersQuery(cohortId)),
+    cohort: useRequiredDocument('cohorts', cohortId),
+    learnerCount: useDocumentCount(buildCohortLearnersQuery(cohortId)),
+    atRiskCount: useDocumentCount(buildLearnersAtRiskQuery(cohortId)),
     weeks: useDocuments(buildAttendanceWeeksQuery(cohortId, today), { cacheKey: cohortId }),
   });
-  return mapLoadable(sourcesQuery, ({ cohort, programme, provider, summaries, weeks }) => ({
-    cohort,
-    learnerCount: summaries.length,
-    weeks: listWeeklyAttendance(weeks, today),
-    concerns: listLearnerConcerns(
-      summaries,
-      {
-        requiredHours: programme.wilHoursRequired,
-        requiredDocumentTypes: user.role === 'admin' ? provider.requiredDocumentTypes : [],
-      },
-      today,
-    ),
+  return mapLoadable(sourcesQuery, (sources) => ({
+    ...sources,
+    weeks: listWeeklyAttendance(sources.weeks, today),
+    attendance: calculateChartAttendance(sources.weeks, today),
   }));
 }

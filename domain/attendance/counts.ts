@@ -1,3 +1,4 @@
+import { sumBy } from '@/domain/common/arrays';
 import { ATTENDANCE_STATUSES, type AttendanceCounts, type AttendanceStatus } from './types';
 
 export const EMPTY_COUNTS: AttendanceCounts = {
@@ -34,6 +35,15 @@ export function countStatuses(marks: Pick<StatusChange, 'status'>[]): Attendance
     EMPTY_COUNTS,
     marks.map(({ status }) => ({ previousStatus: null, status })),
   );
+}
+
+export function sumCounts(countsList: AttendanceCounts[]): AttendanceCounts {
+  return {
+    presentCount: sumBy(countsList, (counts) => counts.presentCount),
+    lateCount: sumBy(countsList, (counts) => counts.lateCount),
+    absentCount: sumBy(countsList, (counts) => counts.absentCount),
+    excusedCount: sumBy(countsList, (counts) => counts.excusedCount),
+  };
 }
 
 export function areCountsEqual(left: AttendanceCounts, right: AttendanceCounts): boolean {

@@ -14,15 +14,15 @@ interface Requirements extends Pick<Provider, 'requiredDocumentTypes'> {
   requiredHours: number;
 }
 
-function countConcerns({
+function hasConcern({
   summary,
   minutesBehind,
   outstandingDocumentCount,
-}: LearnerConcerns): number {
-  return [summary.isAtRisk, minutesBehind > 0, outstandingDocumentCount > 0].filter(Boolean).length;
+}: LearnerConcerns): boolean {
+  return summary.isAtRisk || minutesBehind > 0 || outstandingDocumentCount > 0;
 }
 
-/** Returns the learners who need attention: those at risk first, then by number of concerns. */
+/** Returns the learners who need attention, in the order of summaries. */
 export function listLearnerConcerns(
   summaries: ProgressSummary[],
   { requiredHours, requiredDocumentTypes }: Requirements,
@@ -38,10 +38,5 @@ export function listLearnerConcerns(
         today,
       ).filter(isUploadNeeded).length,
     }))
-    .filter((concerns) => countConcerns(concerns) > 0)
-    .sort(
-      (left, right) =>
-        Number(right.summary.isAtRisk) - Number(left.summary.isAtRisk) ||
-        countConcerns(right) - countConcerns(left),
-    );
+    .filter(hasConcern);
 }

@@ -1,5 +1,5 @@
 import { calculateAttendance, type Attendance } from '@/domain/attendance/calculateAttendance';
-import { EMPTY_COUNTS } from '@/domain/attendance/counts';
+import { EMPTY_COUNTS, sumCounts } from '@/domain/attendance/counts';
 import type { AttendanceWeek } from '@/domain/attendance/types';
 import {
   addCalendarDays,
@@ -10,6 +10,8 @@ import {
 
 const CHART_WEEK_COUNT = 6;
 
+type WeekCounts = Pick<AttendanceWeek, 'weekStartDate' | 'attendance'>;
+
 export interface WeeklyAttendance extends Attendance {
   weekStartDate: CalendarDate;
 }
@@ -19,13 +21,16 @@ export function getFirstChartWeek(today: CalendarDate): CalendarDate {
 }
 
 /** Returns consecutive weeks up to the current one. A week without registers has a null percent. */
-export function listWeeklyAttendance(
-  weeks: Pick<AttendanceWeek, 'weekStartDate' | 'attendance'>[],
-  today: CalendarDate,
-): WeeklyAttendance[] {
+export function listWeeklyAttendance(weeks: WeekCounts[], today: CalendarDate): WeeklyAttendance[] {
   return Array.from({ length: CHART_WEEK_COUNT }, (_, weekIndex) => {
     const weekStartDate = addCalendarDays(getFirstChartWeek(today), weekIndex * DAYS_PER_WEEK);
     const counts = weeks.find((week) => week.weekStartDate === weekStartDate)?.attendance;
     return { weekStartDate, ...calculateAttendance(counts ?? EMPTY_COUNTS) };
   });
+}
+
+/** Returns the attendance over every mark in the weeks that listWeeklyAttendance lists. */
+export function calculateChartAttendance(weeks: WeekCounts[], today: CalendarDate): Attendance {
+  const chartWeeks = weeks.filter((week) => week.weekStartDate >= getFirstChartWeek(today));
+  return calculateAttendance(sumCounts(chartWeeks.map((week) => week.attendance)));
 }
