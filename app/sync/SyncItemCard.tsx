@@ -15,31 +15,38 @@ import { useFormatters } from '@/components/useFormatters';
 import { useSyncActions } from '@/contexts/data/useSyncQueue';
 import { useDialog } from '@/contexts/DialogContext';
 import { useNow } from '@/contexts/useNow';
-import type { SyncEntityKind, SyncItem } from '@/services/sync/types';
+import type { SyncEntityKind, SyncItem, UploadOperation } from '@/services/sync/types';
 
 interface EntityPresentation {
   icon: IconName;
-  openEditor?: (navigation: AppNavigation, entityId: string) => void;
+  openEditor?: (navigation: AppNavigation, item: SyncItem) => void;
+}
+
+function openLessonEditor(navigation: AppNavigation, { entityId, operation }: SyncItem): void {
+  const { moduleId } = (operation as UploadOperation<'saveLesson'>).input;
+  navigation.navigate('LessonForm', { moduleId, lessonId: entityId });
 }
 
 const PRESENTATION_BY_KIND: Record<SyncEntityKind, EntityPresentation> = {
   logEntry: {
     icon: 'clock-outline',
-    openEditor: (navigation, entryId) => navigation.navigate('LogEntryForm', { entryId }),
+    openEditor: (navigation, item) =>
+      navigation.navigate('LogEntryForm', { entryId: item.entityId }),
   },
   register: {
     icon: 'clipboard-check-outline',
-    openEditor: (navigation, sessionId) => navigation.navigate('Register', { sessionId }),
+    openEditor: (navigation, item) => navigation.navigate('Register', { sessionId: item.entityId }),
   },
   evidence: {
     icon: 'camera-outline',
-    openEditor: (navigation, draftId) => navigation.navigate('EvidenceForm', { draftId }),
+    openEditor: (navigation, item) =>
+      navigation.navigate('EvidenceForm', { draftId: item.entityId }),
   },
   document: {
     icon: 'file-document-outline',
     openEditor: (navigation) => navigation.navigate('Documents'),
   },
-  lesson: { icon: 'book-edit-outline' },
+  lesson: { icon: 'book-edit-outline', openEditor: openLessonEditor },
   lessonProgress: { icon: 'book-open-outline' },
   notification: { icon: 'bell-outline' },
   settings: { icon: 'cog-outline' },
@@ -101,7 +108,7 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
               <Button
                 flex={1}
                 label={t('common.edit')}
-                onPress={() => openEditor(navigation, item.entityId)}
+                onPress={() => openEditor(navigation, item)}
               />
             )}
           </Row>

@@ -1,13 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { sampleUserByRole } from '@/demo/sampleData/users';
+import { AppError } from '@/domain/common/errors';
 import { submitTestEntry } from '@/tests/support/builders/logbook';
-import { chooseOption, pressButton, pressDialogButton } from '@/tests/support/formActions';
+import {
+  chooseOption,
+  fillField,
+  pressButton,
+  pressDialogButton,
+} from '@/tests/support/formActions';
 import { findApprovedHours, sendNewEntry } from '@/tests/support/pages/logbook';
 import { openTab, renderApp } from '@/tests/support/renderApp';
 
 let app;
 
-beforeEach(async () => {
+async function openQueueWithLogEntry() {
   app = await renderApp({ user: sampleUserByRole.learner });
   await findApprovedHours(0);
   await app.goOffline();
@@ -15,9 +21,11 @@ beforeEach(async () => {
   await openTab('Home');
   await pressButton('View');
   await screen.findByText('Waiting to sync');
-});
+}
 
 describe('a waiting item', () => {
+  beforeEach(openQueueWithLogEntry);
+
   it('leaves the list when the connection returns', async () => {
     await app.goOnline();
     expect(await screen.findByText('Everything is synced')).toBeVisible();
@@ -34,6 +42,7 @@ describe('a waiting item', () => {
 
 describe("an item that overlaps another phone's entry", () => {
   beforeEach(async () => {
+    await openQueueWithLogEntry();
     await submitTestEntry(app.server, { date: '2027-01-08', startTime: '09:00' });
     await app.goOnline();
   });
@@ -50,5 +59,27 @@ describe("an item that overlaps another phone's entry", () => {
     expect(await app.server.listDocuments('logEntries')).toContainEqual(
       expect.objectContaining({ task: 'Road test', date: '2027-01-07' }),
     );
+  });
+});
+
+describe('a refused lesson', () => {
+  it('opens in the editor with its text', async () => {
+    const { server } = await renderApp({ user: sampleUserByRole.facilitator });
+    jest
+      .spyOn(server, 'executeCommand')
+      .mockRejectedValue(new AppError('common.invalid_input', 'body is invalid'));
+    await openTab('Content');
+    await pressButton(/PM-10/);
+    await pressButton('New lesson');
+    await fillField('Title', 'Bleeding');
+    await fillField('Lesson text', 'Use new fluid');
+    await pressButton('Save draft');
+    await screen.findByText('Failed to sync');
+    await pressButton('Back');
+
+    await openTab('Today');
+    await pressButton('View');
+    await pressButton('Edit');
+    expect(await screen.findByLabelText('Lesson text')).toHaveDisplayValue('Use new fluid');
   });
 });
