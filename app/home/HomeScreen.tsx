@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OutstandingDocumentsCard } from '@/app/documents/OutstandingDocumentsCard';
+import { useLogbookPrefetch } from '@/app/logbook/useLogbookPrefetch';
 import { NotificationBell } from '@/app/notifications/NotificationBell';
 import { NextSessionCard } from '@/app/schedule/NextSessionCard';
 import { SyncStatusBanner } from '@/app/sync/SyncStatusBanner';
+import { Banner } from '@/components/Banner';
 import { HeroScreen } from '@/components/HeroScreen';
 import { QueryState } from '@/components/QueryState';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -26,8 +28,15 @@ function getDayPeriod(time: ClockTime): 'morning' | 'afternoon' | 'evening' {
 function EnrolmentOverview({ enrolment }: { enrolment: Enrolment }): ReactElement {
   const { t } = useTranslation();
   const enrolmentCount = useOwnEnrolments().data?.length ?? 0;
+  useLogbookPrefetch(enrolment);
   return (
     <>
+      {enrolment.status !== 'active' && (
+        <Banner
+          tone={enrolment.status === 'completed' ? 'success' : 'warning'}
+          message={t(`home.enrolmentStatuses.${enrolment.status}`)}
+        />
+      )}
       <SectionHeader
         title={t('home.progress')}
         detail={enrolmentCount > 1 ? enrolment.programmeTitle : undefined}

@@ -58,6 +58,14 @@ describe('Home', () => {
     expect(await screen.findByText('You aren’t enrolled yet')).toBeVisible();
   });
 
+  it('tells a suspended learner why they cannot send work', async () => {
+    await server.updateDocument('enrolments', getSampleEnrolmentId(learner), {
+      status: 'suspended',
+    });
+    await renderHome();
+    expect(screen.getByText(/Your enrolment is suspended/)).toBeVisible();
+  });
+
   it.each([
     [/Course/, 'My Learning'],
     [/Minimum 75%/, 'Attendance'],

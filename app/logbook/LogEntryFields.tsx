@@ -21,8 +21,10 @@ interface LogEntryFieldsProps {
 export function LogEntryFields({ control, enrolment }: LogEntryFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const { errors } = useFormState({ control });
+  const { errors, defaultValues } = useFormState({ control });
   const moduleOptions = useWorkplaceModuleOptions(enrolment.programmeId);
+  // An entry whose module was removed needs the field, so that the learner can clear it.
+  const hasModuleField = moduleOptions.length > 0 || !!defaultValues?.moduleId;
   const breakOptions = BREAK_MINUTES_CHOICES.map((value) => ({
     value,
     label: formatDuration(value),
@@ -56,7 +58,7 @@ export function LogEntryFields({ control, enrolment }: LogEntryFieldsProps): Rea
         label={t('logbook.fields.break')}
         options={[{ value: 0, label: t('common.none') }, ...breakOptions]}
       />
-      {moduleOptions.length > 0 && (
+      {hasModuleField && (
         <SelectField
           control={control}
           name="moduleId"

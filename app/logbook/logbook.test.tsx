@@ -1,5 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { sampleModules } from '@/demo/sampleData/modules';
 import { sampleUserByRole } from '@/demo/sampleData/users';
+import { addCalendarDays } from '@/domain/common/time';
+import { PAGE_SIZE } from '@/domain/database/query';
+import { deleteDocument } from '@/domain/database/writes';
 import { submitTestEntry } from '@/tests/support/builders/logbook';
 import {
   chooseOption,
@@ -28,8 +32,8 @@ async function renderLogbook() {
   return app;
 }
 
-async function rejectTestEntry() {
-  const entry = await submitTestEntry(server, { task: 'Major service' });
+async function rejectTestEntry(overrides = {}) {
+  const entry = await submitTestEntry(server, { task: 'Major service', ...overrides });
   await server.runCommand(mentor, 'rejectLogEntries', {
     entryIds: [entry.id],
     reason: 'You left at 11:00.',
@@ -155,6 +159,67 @@ describe('a rejected entry', () => {
   });
 });
 
+describe('a rejected entry whose module was deleted', () => {
+  it('can be sent without a module', async () => {
+    await rejectTestEntry({ moduleId: sampleModules.routineServices.id });
+    await server.database.commitWrites(
+      Object.values(sampleModules).map(({ id }) => deleteDocument('modules', id)),
+    );
+    await renderLogbook();
+    await openEntry('Major service');
+    await pressButton('Edit');
+    await selectOption('Module', 'None');
+    await pressButton('Send to mentor');
+    expect(await screen.findByText('Pending')).toBeVisible();
+  });
+});
+
+describe('the "To finish" filter', () => {
+  let app;
+
+  beforeEach(async () => {
+    await rejectTestEntry({ date: '2026-10-11' });
+    for (let dayCount = 1; dayCount <= PAGE_SIZE; dayCount += 1) {
+      await submitTestEntry(server, { date: addCalendarDays('2027-01-08', -dayCount) });
+    }
+    app = await renderLogbook();
+    await chooseOption('To finish 1');
+  });
+
+  it('lists a rejected entry from beyond the first page', async () => {
+    expect(await findEntryRow('Major service', 'Rejected')).toBeVisible();
+    expect(screen.queryByText('Pending')).toBeNull();
+  });
+
+  it('lists a draft', async () => {
+    await fillNewEntry();
+    await pressButton('Save draft');
+    expect(await findEntryRow('Road test', 'Draft')).toBeVisible();
+  });
+
+  it('counts a rejection as it happens', async () => {
+    await act(() => rejectTestEntry({ date: '2026-10-12' }));
+    expect(await screen.findByRole('radio', { name: 'To finish 2' })).toBeVisible();
+  });
+
+  it('lets the learner correct an entry offline after its 90 days', async () => {
+    await app.goOffline();
+    server.now = new Date('2027-01-14T07:00:00.000Z');
+    await openEntry('Major service');
+    await pressButton('Edit');
+    await pressButton('Send to mentor');
+    expect(await screen.findByText('Waiting to sync')).toBeVisible();
+  });
+
+  it('is removed with its last entry', async () => {
+    await openEntry('Major service');
+    await pressButton('Delete');
+    await pressDialogButton('Delete');
+    await screen.findAllByText('Pending');
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+});
+
 describe('repeating the last working day', () => {
   it('copies its entry to today in 3 taps from Home', async () => {
     await submitTestEntry(server, { date: '2027-01-06', endTime: '15:00' });
@@ -163,6 +228,26 @@ describe('repeating the last working day', () => {
     await pressButton(/Repeat Wed 6 Jan/);
     await pressButton('Send to mentor');
     expect(await screen.findByText('14 h pending')).toBeVisible();
+  });
+
+  it('works offline for a learner who has opened only Home', async () => {
+    await submitTestEntry(server, { moduleId: sampleModules.routineServices.id });
+    const app = await renderApp({ user: learner, server });
+    await waitFor(async () =>
+      expect(await app.services.storage.getAllKeys()).toEqual(
+        expect.arrayContaining([
+          expect.stringContaining('logEntries'),
+          expect.stringContaining('modules'),
+        ]),
+      ),
+    );
+    await app.goOffline();
+    await app.restart();
+    await pressButton('Log hours');
+    await pressButton(/Repeat Thu 7 Jan/);
+    expect(await screen.findByRole('button', { name: 'Module' })).toHaveAccessibilityValue({
+      text: /Routine services/,
+    });
   });
 
   it('copies all of its entries', async () => {

@@ -2,6 +2,9 @@ import type { CalendarDate } from '@/domain/common/time';
 import type { Query } from '@/domain/database/query';
 import type { Enrolment } from '@/domain/enrolments/types';
 
+/** Small, because the Logbook loads this page in addition to its own. */
+const REJECTED_PAGE_SIZE = 10;
+
 /** Newest first. */
 export function buildLogEntriesQuery(
   enrolment: Pick<Enrolment, 'id' | 'learnerId'>,
@@ -19,6 +22,17 @@ export function buildLogEntriesQuery(
   };
 }
 
+export function buildRejectedLogEntriesQuery(
+  enrolment: Pick<Enrolment, 'id' | 'learnerId'>,
+): Query<'logEntries'> {
+  const query = buildLogEntriesQuery(enrolment);
+  return {
+    ...query,
+    filters: [...query.filters, ['status', '==', 'rejected']],
+    limit: REJECTED_PAGE_SIZE,
+  };
+}
+
 /** Covers all of the learner's enrolments, because the same hour cannot count for two of them. */
 export function buildLogEntriesOnDateQuery(
   learnerId: string,
@@ -29,17 +43,6 @@ export function buildLogEntriesOnDateQuery(
     filters: [
       ['learnerId', '==', learnerId],
       ['date', '==', date],
-    ],
-  };
-}
-
-/** A query and not a lookup, because the rules refuse to get an entry that is still only queued. */
-export function buildLogEntryQuery(learnerId: string, entryId: string): Query<'logEntries'> {
-  return {
-    collection: 'logEntries',
-    filters: [
-      ['learnerId', '==', learnerId],
-      ['id', '==', entryId],
     ],
   };
 }

@@ -4,6 +4,7 @@ import { createTestProvider } from '@/tests/functions/support/testProvider';
 import { startPhoneAs } from '@/tests/support/acceptance/phones';
 import { pressButton } from '@/tests/support/formActions';
 import {
+  fillNewEntry,
   findApprovedHours,
   findEntryRow,
   openEntry,
@@ -69,6 +70,17 @@ describe('Mentor sign-off', () => {
     await openEntry(ENTRY.task);
     await screen.findByText(`Signed by ${mentor.fullName}`);
     expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+  });
+});
+
+describe('A draft log entry', () => {
+  it('shows as pending on its open details once it is sent', async () => {
+    await fillNewEntry(ENTRY);
+    await pressButton('Save draft');
+    await openEntry(ENTRY.task);
+    await pressButton('Edit');
+    await pressButton('Send to mentor');
+    expect(await screen.findByText('Pending')).toBeVisible();
   });
 });
 
