@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebouncedValue } from '@/app/admin/useDebouncedValue';
 import { useAppNavigation } from '@/app/navigation/useAppNavigation';
 import { EmptyState } from '@/components/EmptyState';
 import { FilterChips } from '@/components/FilterChips';
@@ -28,7 +29,10 @@ function CohortLearnerList({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [searchText, setSearchText] = useState('');
-  const summariesQuery = usePagedDocuments(buildCohortLearnersQuery(cohort.id, searchText));
+  const debouncedSearchText = useDebouncedValue(searchText);
+  const summariesQuery = usePagedDocuments(
+    buildCohortLearnersQuery(cohort.id, debouncedSearchText),
+  );
   return (
     <ListScreen
       title={t('attendance.learners.title')}
@@ -57,7 +61,7 @@ function CohortLearnerList({
       query={summariesQuery}
       errorTitle={t('attendance.learners.loadError')}
       empty={
-        searchText.trim()
+        debouncedSearchText.trim()
           ? {
               icon: 'magnify',
               title: t('attendance.learners.noMatchesTitle'),
