@@ -7,15 +7,8 @@ import {
   SESSION_ID,
   submitMarks,
 } from '@/tests/support/builders/schedule';
-import {
-  chooseOption,
-  fillField,
-  pickDateTime,
-  pressButton,
-  pressDialogButton,
-  selectOption,
-} from '@/tests/support/formActions';
-import { fillNewSession, renderAppAtPath } from '@/tests/support/pages/schedule';
+import { chooseOption, pickDateTime, pressButton, selectOption } from '@/tests/support/formActions';
+import { cancelOpenSession, fillNewSession, renderAppAtPath } from '@/tests/support/pages/schedule';
 import { openTab, renderApp } from '@/tests/support/renderApp';
 import { createTestServer } from '@/tests/support/testServer';
 
@@ -167,9 +160,7 @@ describe('CohortSessions', () => {
     await scheduleSession(server);
     await renderCohortSessions();
     await pressButton(/Brake systems/);
-    await pressButton('Cancel session');
-    await fillField('Reason', 'Load shedding');
-    await pressDialogButton('Confirm');
+    await cancelOpenSession('Load shedding');
     expect(await screen.findByText('This session is cancelled')).toBeVisible();
   });
 });

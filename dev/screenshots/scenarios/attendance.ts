@@ -101,6 +101,13 @@ export const scenarios: Scenario[] = [
       await app.setNetwork('healthy');
     },
   },
+  {
+    name: 'register-empty',
+    role: 'facilitator',
+    path: registerPath,
+    emptyCollections: ['enrolments'],
+  },
+  { name: 'register-loading', role: 'facilitator', path: registerPath, network: 'stalled' },
   { name: 'today-empty', role: 'facilitator', hasHistory: false },
   { name: 'today-error', role: 'facilitator', network: 'failing' },
   { name: 'on-track', role: 'learner', path: getAttendancePath(thandi) },

@@ -1,4 +1,9 @@
+import { getSampleEnrolmentId } from '@/demo/sampleData/enrolments';
+import { sampleLearners } from '@/demo/sampleData/users';
+import { updateDocument } from '@/domain/database/writes';
 import type { Scenario } from '../types';
+
+const { thandi, sipho } = sampleLearners;
 
 export const scenarios: Scenario[] = [
   {
@@ -11,6 +16,12 @@ export const scenarios: Scenario[] = [
       await app.scroll();
       await app.capture('quick-actions');
     },
+  },
+  { name: 'at-risk', userId: sipho.id },
+  {
+    name: 'suspended',
+    userId: thandi.id,
+    writes: [updateDocument('enrolments', getSampleEnrolmentId(thandi), { status: 'suspended' })],
   },
   { name: 'new-learner', role: 'learner', hasHistory: false },
   { name: 'not-enrolled', role: 'learner', emptyCollections: ['enrolments'] },

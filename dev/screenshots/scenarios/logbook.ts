@@ -43,6 +43,8 @@ export const scenarios: Scenario[] = [
       await app.tap(app.t('common.today'));
       await app.tap(app.t('logbook.saveDraft'));
       await app.capture('draft');
+      await app.tap(app.t('logbook.toFinish', { total: 2 }));
+      await app.capture('to-finish');
     },
   },
   {

@@ -16,6 +16,7 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'empty', role: 'learner', path: 'schedule', hasHistory: false },
+  { name: 'error', role: 'learner', path: 'schedule', network: 'offline' },
   {
     name: 'facilitator',
     role: 'facilitator',
@@ -24,6 +25,11 @@ export const scenarios: Scenario[] = [
       await app.capture('facilitator');
       await app.tap('Brake systems');
       await app.capture('facilitator-session');
+      await app.tap(app.t('common.back'));
+      await app.tap(app.t('schedule.periods.past'));
+      await app.capture('past');
+      await app.tap(app.t('attendance.registerStatuses.submitted'));
+      await app.capture('past-session');
     },
   },
   {

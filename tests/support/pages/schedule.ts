@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { fillField, pressButton } from '../formActions';
+import { fillField, pressButton, pressDialogButton } from '../formActions';
 import { renderApp } from '../renderApp';
 
 /** Starts the app from the deep link `khono://${path}`. */
@@ -13,4 +13,11 @@ export async function fillNewSession({ title = 'Brake systems', venue = 'Worksho
   await pressButton('Add session');
   await fillField('Title', title);
   await fillField('Venue', venue);
+}
+
+/** From the details of a session that does not repeat. */
+export async function cancelOpenSession(reason: string) {
+  await pressButton('Cancel session');
+  await fillField('Reason', reason);
+  await pressDialogButton('Confirm');
 }
