@@ -23,15 +23,13 @@ export function useLogEntryActions(): LogEntryActions {
   return {
     async sendEntries(entries) {
       for (const input of entries) {
-        const operation = { type: 'command', name: 'submitLogEntry', input } as const;
-        if (
-          !(await enqueue({
-            entityKind: 'logEntry',
-            entityId: input.id,
-            label: input.task,
-            operation,
-          }))
-        ) {
+        const isQueued = await enqueue({
+          entityKind: 'logEntry',
+          entityId: input.id,
+          label: input.task,
+          operation: { type: 'command', name: 'submitLogEntry', input },
+        });
+        if (!isQueued) {
           return false;
         }
         await removeDraft(input.id);

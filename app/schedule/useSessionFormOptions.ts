@@ -5,6 +5,7 @@ import { combineLoadables, mapLoadable } from '@/contexts/data/loadables';
 import { useDocuments } from '@/contexts/data/useDocuments';
 import { usePagedDocuments } from '@/contexts/data/usePagedDocuments';
 import { buildProgrammeModulesQuery } from '@/domain/authoring/queries';
+import { getModuleLabel } from '@/domain/logbook/getModuleLabel';
 import { buildPeopleQuery } from '@/domain/people/queries';
 import type { Session } from '@/domain/schedule/types';
 
@@ -38,7 +39,7 @@ export function useSessionFormOptions(
       { value: null, label: t('common.none') },
       ...modules
         .filter(({ id, archived }) => !archived || id === editedSession?.moduleId)
-        .map(({ id, moduleCode, title }) => ({ value: id, label: `${moduleCode} ${title}` })),
+        .map((module) => ({ value: module.id, label: getModuleLabel(module) })),
     ]),
   });
 }

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { idSchema, reasonSchema } from '@/domain/common/schemas';
 import { ATTENDANCE_STATUSES } from './types';
 
-export const MAX_REGISTER_MARK_COUNT = 500;
+const MAX_REGISTER_MARK_COUNT = 500;
 
 const statusSchema = z.enum(ATTENDANCE_STATUSES);
 const markSchema = z.object({ enrolmentId: idSchema, status: statusSchema });

@@ -35,7 +35,7 @@ export interface AttendanceRecord extends TrainingRecord, RecordSessionFields {
   edits: AttendanceEdit[];
 }
 
-export interface AttendanceEdit {
+interface AttendanceEdit {
   previousStatus: AttendanceStatus;
   status: AttendanceStatus;
   reason: string;

@@ -5,7 +5,7 @@ import type { LogEntryInput } from './schemas';
 import type { LogEntry, LogEntryStatus } from './types';
 import { calculateWorkedMinutes, type LogEntryPeriod } from './validateLogEntry';
 
-export interface QueuedLogEntry {
+interface QueuedLogEntry {
   syncItemId: string;
   syncStatus: 'waiting' | 'failed';
   error: ErrorDetails | null;

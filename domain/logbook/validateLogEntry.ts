@@ -9,7 +9,7 @@ import {
 } from '@/domain/common/time';
 import type { LogEntryStatus } from './types';
 
-export const MAX_ENTRY_HOURS = 12;
+const MAX_ENTRY_HOURS = 12;
 export const MAX_ENTRY_AGE_DAYS = 90;
 
 export interface LogEntryPeriod {

@@ -1,6 +1,7 @@
 import { AppError } from '@/domain/common/errors';
 import { createTimestamp, getCalendarDate, getClockTime } from '@/domain/common/time';
 import type { DocumentReader } from '@/domain/database/reader';
+import { getModuleLabel } from '@/domain/logbook/getModuleLabel';
 import type { SessionDetails } from './schemas';
 import type { Session } from './types';
 
@@ -42,5 +43,5 @@ export async function loadModuleFields(
       `moduleId ${moduleId} is not in programmeId ${programmeId}`,
     );
   }
-  return { moduleId, moduleTitle: `${module.moduleCode} ${module.title}` };
+  return { moduleId, moduleTitle: getModuleLabel(module) };
 }

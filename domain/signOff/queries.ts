@@ -17,7 +17,7 @@ export function buildPendingEntriesQuery(mentorId: string): Query<'logEntries'> 
   };
 }
 
-export interface SignedEntriesFilter {
+interface SignedEntriesFilter {
   mentorId: string;
   statuses: LogEntry['status'][];
   enrolmentId?: string;

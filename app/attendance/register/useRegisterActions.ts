@@ -40,14 +40,13 @@ export function useRegisterActions({
   }
 
   async function enqueueOperation(operation: CommandOperation): Promise<void> {
-    if (
-      await enqueue({
-        entityKind: 'register',
-        entityId: sessionId,
-        label: session.title,
-        operation,
-      })
-    ) {
+    const isQueued = await enqueue({
+      entityKind: 'register',
+      entityId: sessionId,
+      label: session.title,
+      operation,
+    });
+    if (isQueued) {
       haptics.signalSuccess();
       await closeDraft();
     }

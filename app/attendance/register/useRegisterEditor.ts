@@ -10,7 +10,7 @@ import type { DeviceRegister } from './useRegister';
  * `marking`: learners without a saved mark can be marked. `editing`: every mark can change, with a
  * reason. `locked`: submitted, and the user may start an edit. `readOnly`: the user may not.
  */
-export type RegisterMode = 'marking' | 'editing' | 'locked' | 'readOnly';
+type RegisterMode = 'marking' | 'editing' | 'locked' | 'readOnly';
 
 export interface RegisterEditor extends DeviceRegister {
   draft: RegisterDraft;
