@@ -22,7 +22,7 @@ export function OverdueRegistersScreen(): ReactElement {
         title: t('attendance.overdueRegisters.emptyTitle'),
         message: t('attendance.overdueRegisters.emptyMessage'),
       }}
-      getDetail={(session) => `${session.cohortName} · ${session.facilitatorName}`}
+      getDetail={(session) => `${session.cohortName}\n${session.facilitatorName}`}
     />
   );
 }

@@ -28,7 +28,7 @@ function InsightHeader({ insight }: { insight: CohortInsight }): ReactElement {
             color: atRiskCount > 0 ? 'error' : 'figure',
           },
           {
-            label: t('insight.stats.attendance', { weekCount: weeks.length }),
+            label: t('attendance.title'),
             value: formatPercent(attendance.percent, 1),
             color: attendance.isAtRisk ? 'error' : 'figure',
           },

@@ -11,7 +11,7 @@ import { useSessionFormatters } from './useSessionFormatters';
 interface SessionRowProps {
   session: Session;
   today: CalendarDate;
-  /** A second line under the time and venue, such as the cohort's name. */
+  /** Shown under the venue, such as the cohort's name. */
   detail?: string;
   onPress: () => void;
 }
@@ -20,13 +20,13 @@ export function SessionRow({ session, today, detail, onPress }: SessionRowProps)
   const { formatSessionTitle, formatSessionTimes } = useSessionFormatters();
   const isStaff = useSession().user.role !== 'learner';
   const hasStatus = session.cancelled || (isStaff && isRegisterOpen(session, today));
-  const timeAndVenue = `${formatSessionTimes(session)} · ${session.venue}`;
   return (
     <ListRow
       leading={<SessionTypeTile session={session} />}
+      overline={formatSessionTimes(session)}
       title={formatSessionTitle(session)}
       titleColor={session.cancelled ? 'textSecondary' : undefined}
-      subtitle={detail ? `${timeAndVenue}\n${detail}` : timeAndVenue}
+      subtitle={detail ? `${session.venue}\n${detail}` : session.venue}
       onPress={onPress}
     >
       {hasStatus && <SessionStatusChip session={session} />}

@@ -49,7 +49,7 @@ describe('Schedule', () => {
   it('shows the type, time and venue of a session', async () => {
     await renderSchedule();
     expect(screen.getByRole('button', { name: /Class: Engines/ })).toHaveTextContent(
-      /10:30 – 13:00 · Workshop 2/,
+      /10:30 – 13:00.*Workshop 2/,
     );
   });
 

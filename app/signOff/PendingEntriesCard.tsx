@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppNavigation } from '@/app/navigation/useAppNavigation';
 import { Avatar } from '@/components/Avatar';
 import { CheckboxRow } from '@/components/CheckboxRow';
@@ -20,6 +20,9 @@ import type { LogEntry } from '@/domain/logbook/types';
 import { MAX_SIGN_OFF_ENTRY_COUNT } from '@/domain/signOff/signLogEntries';
 import { SignOffButtons } from './SignOffButtons';
 
+/** Below this window width, an entry's day and times do not fit on one line. */
+const MIN_SINGLE_LINE_WINDOW_WIDTH = 360;
+
 interface PendingEntryRowProps {
   entry: LogEntry;
   isSelected: boolean;
@@ -30,13 +33,14 @@ function PendingEntryRow({ entry, isSelected, onChange }: PendingEntryRowProps):
   const { t } = useTranslation();
   const { formatDay, formatDuration, formatTimeRange } = useFormatters();
   const navigation = useAppNavigation();
+  const separator = useWindowDimensions().width < MIN_SINGLE_LINE_WINDOW_WIDTH ? '\n' : ' · ';
   const duration = formatDuration(entry.minutes);
   return (
     <Row gap={spacing.tiny}>
       <Stack flex={1}>
         <CheckboxRow
           title={entry.task}
-          subtitle={`${formatDay(entry.date)} · ${formatTimeRange(entry.startTime, entry.endTime)}`}
+          subtitle={`${formatDay(entry.date)}${separator}${formatTimeRange(entry.startTime, entry.endTime)}`}
           isChecked={isSelected}
           onChange={onChange}
         />

@@ -91,9 +91,8 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
             onPress={confirmDiscard}
           />
         }
-      >
-        <UploadStatus item={item} />
-      </ListRow>
+      />
+      <UploadStatus item={item} />
       {item.error && (
         <>
           <Banner tone="error" message={getErrorMessage(item.error)} />

@@ -76,7 +76,7 @@ export const scenarios: Scenario[] = [
       await app.capture('failed');
       await app.tap(app.t('common.discard'));
       await app.tap(app.t('common.discard'));
-      await app.capture('empty');
+      await app.capture('synced');
     },
   },
   { name: 'empty', role: 'learner', hasHistory: false, run: openLogbook },
