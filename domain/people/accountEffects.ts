@@ -23,6 +23,8 @@ export interface AccountEnvironment {
   database: ServerDatabase;
   gateway: AccountGateway;
   now: Date;
+  /** Once it is aborted, no further effect starts, and those users keep their accountStatus. */
+  signal?: AbortSignal;
 }
 
 /** Returns the status to store with a change of claims. It keeps an invitation that is due. */
@@ -90,6 +92,9 @@ export async function runAccountEffects(
   environment: AccountEnvironment,
 ): Promise<void> {
   for (const batch of splitIntoBatches(effects, MAX_CONCURRENT_EFFECT_COUNT)) {
+    if (environment.signal?.aborted) {
+      return;
+    }
     await Promise.all(batch.map((effect) => runAccountEffect(effect, environment)));
   }
 }

@@ -1,5 +1,5 @@
 import { sampleCohort, sampleProgramme } from '@/demo/sampleData/provider';
-import { sampleUserByRole } from '@/demo/sampleData/users';
+import { sampleLearners, sampleUserByRole } from '@/demo/sampleData/users';
 import { buildNewEnrolment } from '@/tests/support/builders/enrolments';
 import {
   buildInvitation,
@@ -7,7 +7,8 @@ import {
   mockAccountGateway,
 } from '@/tests/support/builders/people';
 import { createTestServer, NOW } from '@/tests/support/testServer';
-import { buildPeopleQuery } from './queries';
+import { runAccountEffects } from './accountEffects';
+import { buildIncompleteAccountsQuery, buildPeopleQuery } from './queries';
 
 const { admin, learner } = sampleUserByRole;
 const IDENTITY_NUMBER = '0403125800089';
@@ -135,6 +136,22 @@ describe('account effects', () => {
   it('sends another invitation on resendInvitation', async () => {
     await server.runCommand(admin, 'resendInvitation', { userId: learner.id });
     expect(gateway.sendInvitation).toHaveBeenCalledTimes(1);
+  });
+
+  it('leaves the remaining invitations pending once the signal is aborted', async () => {
+    const learners = Object.values(sampleLearners);
+    for (const { id } of learners) {
+      await server.updateDocument('users', id, { accountStatus: 'invitation_pending' });
+    }
+    const controller = new AbortController();
+    gateway.sendInvitation.mockImplementation(async () => controller.abort());
+    await runAccountEffects(
+      learners.map(({ id }) => ({ userId: id })),
+      { database: server.database, gateway, now: NOW, signal: controller.signal },
+    );
+    expect(await server.database.countDocuments(buildIncompleteAccountsQuery())).toBe(
+      learners.length - 3,
+    );
   });
 
   it('keeps the account pending when its role changes during the Auth call', async () => {

@@ -11,7 +11,7 @@ import { mergeOutcomes, type Changes } from './mergeOutcomes';
 import { prepareInvitation } from './prepareInvitation';
 import { invitationSchema, userReferenceSchema } from './schemas';
 
-export const MAX_RETRY_USER_COUNT = 30;
+export const MAX_RETRY_USER_COUNT = 15;
 
 /** Creates a user, and the enrolment of a learner who is given one. */
 export const inviteUser = defineCommand({

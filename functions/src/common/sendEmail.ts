@@ -1,7 +1,7 @@
 import { createTransport } from 'nodemailer';
 import { MAIL_FROM, SMTP_URL } from './settings';
 
-const SMTP_TIMEOUT_MS = 15_000;
+const SMTP_TIMEOUT_MS = 10_000;
 
 export interface Email {
   to: { fullName: string; email: string };
