@@ -8,6 +8,7 @@ import { PersonPickerSheet } from '@/app/people/PersonPickerSheet';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { CheckboxRow } from '@/components/CheckboxRow';
+import { EmptyState } from '@/components/EmptyState';
 import { FieldMessage } from '@/components/form/FieldMessage';
 import { PickerInput } from '@/components/form/PickerInput';
 import { useZodForm } from '@/components/form/useZodForm';
@@ -15,16 +16,14 @@ import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { StatusChip } from '@/components/StatusChip';
-import { combineLoadables, mapLoadable } from '@/contexts/data/loadables';
-import { useDocuments } from '@/contexts/data/useDocuments';
+import { useLoadable } from '@/contexts/data/useLoadable';
+import { useSession } from '@/contexts/SessionContext';
 import {
   listMentorAssignments,
   type MentorAssignment,
 } from '@/domain/enrolments/listMentorAssignments';
-import { buildMentorEnrolmentsQuery } from '@/domain/enrolments/queries';
 import { MAX_REASSIGNED_ENROLMENT_COUNT, reassignmentSchema } from '@/domain/enrolments/schemas';
 import type { User } from '@/domain/people/types';
-import { buildPendingEntriesQuery } from '@/domain/signOff/queries';
 
 interface ReassignmentFormProps {
   mentorId: string;
@@ -116,27 +115,37 @@ function ReassignmentForm({ mentorId, assignments }: ReassignmentFormProps): Rea
 export function ReassignMentorScreen({ route }: RouteProps<'ReassignMentor'>): ReactElement {
   const { t } = useTranslation();
   const { mentorId } = route.params;
-  const workloadQuery = combineLoadables({
-    enrolments: useDocuments(buildMentorEnrolmentsQuery(mentorId)),
-    entries: useDocuments(buildPendingEntriesQuery(mentorId)),
+  const { reader } = useSession().session;
+  const assignmentsQuery = useLoadable({
+    queryKey: ['enrolments', 'mentorAssignments', mentorId],
+    queryFn: () => listMentorAssignments(reader, mentorId),
   });
-  const assignmentsQuery = mapLoadable(workloadQuery, ({ enrolments, entries }) =>
-    listMentorAssignments(enrolments, entries),
-  );
+  const title = t('enrolments.reassign.title');
   return (
     <QueryScreen
-      title={t('enrolments.reassign.title')}
+      title={title}
       query={assignmentsQuery}
       errorTitle={t('enrolments.reassign.loadError')}
     >
-      {(assignments) => (
-        <ReassignmentForm
-          // Selects every apprentice again when the server's list replaces a different cached one.
-          key={assignments.map(({ enrolmentId }) => enrolmentId).join()}
-          mentorId={mentorId}
-          assignments={assignments}
-        />
-      )}
+      {(assignments) =>
+        assignments.length === 0 ? (
+          <Screen title={title}>
+            <EmptyState
+              icon="check"
+              tone="success"
+              title={t('enrolments.reassign.emptyTitle')}
+              message={t('enrolments.reassign.emptyMessage')}
+            />
+          </Screen>
+        ) : (
+          <ReassignmentForm
+            // Selects every apprentice again when the server's list replaces a different cached one.
+            key={assignments.map(({ enrolmentId }) => enrolmentId).join()}
+            mentorId={mentorId}
+            assignments={assignments}
+          />
+        )
+      }
     </QueryScreen>
   );
 }

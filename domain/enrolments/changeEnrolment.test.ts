@@ -25,12 +25,13 @@ function changeStatus(status, overrides = {}) {
   });
 }
 
-function changeCohort(cohort) {
+function changeCohort(cohort, overrides = {}) {
   return server.runCommand(admin, 'changeEnrolmentCohort', {
     enrolmentId,
     cohortId: cohort.id,
     date: TODAY,
     reason: '',
+    ...overrides,
   });
 }
 
@@ -124,6 +125,14 @@ describe('changeEnrolmentCohort', () => {
       cohortName: cohort.name,
       pendingMinutes: 240,
     });
+  });
+
+  it('moves an enrolment that has not started, as of its startDate', async () => {
+    await changeStatus('completed');
+    const result = await enrolAgain({ startDate: '2027-03-01' });
+    const cohort = await addTestCohort(server);
+    await changeCohort(cohort, { enrolmentId: result.enrolmentId, date: '2027-03-01' });
+    expect((await server.getDocument('enrolments', result.enrolmentId)).cohortId).toBe(cohort.id);
   });
 
   it('refuses a cohort of another programme', async () => {

@@ -38,6 +38,11 @@ async function listMentorshipMentorIds(enrolment) {
     .map(({ mentorId }) => mentorId);
 }
 
+function suspendEnrolment({ id: enrolmentId }, date) {
+  const change = { enrolmentId, status: 'suspended', date, reason: 'Illness' };
+  return server.runCommand(admin, 'changeEnrolmentStatus', change);
+}
+
 describe('enrolLearner', () => {
   it('creates an empty progress summary', async () => {
     const enrolment = await addEnrolment();
@@ -99,14 +104,24 @@ describe('updateEnrolment', () => {
     expect(changes).toMatchObject([{ date: '2027-02-01', status: 'active' }]);
   });
 
+  it.each([
+    { previousStart: '2027-01-06', startDate: '2026-02-02', expectedDate: '2027-01-06' },
+    { previousStart: '2027-03-01', startDate: '2026-02-02', expectedDate: '2027-01-08' },
+    { previousStart: '2027-03-01', startDate: '2027-02-01', expectedDate: '2027-02-01' },
+    { previousStart: '2027-03-01', startDate: '2027-04-01', expectedDate: '2027-04-01' },
+  ])(
+    'dates a suspension of $previousStart on $expectedDate when that start moves to $startDate',
+    async ({ previousStart, startDate, expectedDate }) => {
+      const enrolment = await addEnrolment({ startDate: previousStart });
+      await suspendEnrolment(enrolment, previousStart);
+      const { changes } = await editEnrolment(enrolment, { startDate });
+      expect(changes.map(({ date }) => date)).toEqual([startDate, expectedDate]);
+    },
+  );
+
   it('refuses a startDate after a later change', async () => {
     const enrolment = await addEnrolment();
-    await server.runCommand(admin, 'changeEnrolmentStatus', {
-      enrolmentId: enrolment.id,
-      status: 'suspended',
-      date: '2027-01-06',
-      reason: 'Illness',
-    });
+    await suspendEnrolment(enrolment, '2027-01-06');
     await expect(editEnrolment(enrolment, { startDate: '2027-01-07' })).rejects.toMatchObject({
       code: 'enrolments.start_after_change',
     });

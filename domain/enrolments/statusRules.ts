@@ -47,8 +47,15 @@ export function appendChange(
   return [...enrolment.changes, change];
 }
 
-/** Returns the changes, with those dated on the previous start date moved to startDate. */
-export function moveStartDate(enrolment: Enrolment, startDate: CalendarDate): EnrolmentChange[] {
+/**
+ * Returns the changes with the first one moved to startDate. Other changes that were dated on the
+ * previous start follow it to a later date, and are never backdated to before today.
+ */
+export function moveStartDate(
+  enrolment: Enrolment,
+  startDate: CalendarDate,
+  today: CalendarDate,
+): EnrolmentChange[] {
   const nextChange = enrolment.changes.find((change) => change.date > enrolment.startDate);
   if (nextChange && startDate > nextChange.date) {
     throw new AppError(
@@ -56,7 +63,8 @@ export function moveStartDate(enrolment: Enrolment, startDate: CalendarDate): En
       `startDate ${startDate} follows the change dated ${nextChange.date}`,
     );
   }
-  return enrolment.changes.map((change) =>
-    change.date === enrolment.startDate ? { ...change, date: startDate } : change,
-  );
+  return enrolment.changes.map((change, index) => {
+    const earliestDate = change.date > today ? today : change.date;
+    return { ...change, date: index === 0 || startDate > earliestDate ? startDate : earliestDate };
+  });
 }

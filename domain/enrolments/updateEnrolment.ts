@@ -1,4 +1,5 @@
 import { defineCommand } from '@/domain/commands/defineCommand';
+import { getCalendarDate } from '@/domain/common/time';
 import { hasDocuments, requireDocument, type DocumentReader } from '@/domain/database/reader';
 import type { Write } from '@/domain/database/writes';
 import { createMentorshipWrite } from '@/domain/logbook/mentorships';
@@ -35,9 +36,9 @@ async function createMentorshipWrites(
 export const updateEnrolment = defineCommand({
   roles: ['admin'],
   inputSchema: updateEnrolmentSchema,
-  async execute({ enrolmentId, enrolment: { mentorIds, ...fields } }, { reader }) {
+  async execute({ enrolmentId, enrolment: { mentorIds, ...fields } }, { now, reader }) {
     const storedEnrolment = await requireDocument(reader, 'enrolments', enrolmentId);
-    const changes = moveStartDate(storedEnrolment, fields.startDate);
+    const changes = moveStartDate(storedEnrolment, fields.startDate, getCalendarDate(now));
     const enrolment = assignMentors(
       { ...storedEnrolment, ...fields, changes },
       await resolveMentors(reader, mentorIds, storedEnrolment.mentors),
