@@ -57,6 +57,16 @@ describe('programmes', () => {
     expect(screen.queryByText('Welder')).toBeNull();
   });
 
+  it('says that a programme was deleted instead of showing an error', async () => {
+    const programme = buildProgrammeInput();
+    await server.runCommand(admin, 'saveProgramme', programme);
+    await openTab('Programmes');
+    await screen.findByText(programme.title);
+    await server.runCommand(admin, 'deleteProgramme', { programmeId: programme.id });
+    await pressButton(/Welder/);
+    expect(await screen.findByText('Programme deleted')).toBeOnTheScreen();
+  });
+
   it('suggests archiving a programme that has records', async () => {
     await openProgramme(sampleProgramme);
     await confirmDeletion();

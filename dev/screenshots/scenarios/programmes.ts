@@ -31,6 +31,7 @@ export const scenarios: Scenario[] = [
       await app.capture('form-errors');
     },
   },
+  { name: 'deleted', role: 'admin', path: 'programmes/deleted', hasHistory: false },
   {
     name: 'cohort-empty',
     role: 'admin',
