@@ -75,6 +75,24 @@ it('skips a row that is imported again', async () => {
   expect(await importRecords([zanele])).toEqual({ importedCount: 0, skippedCount: 1, errors: [] });
 });
 
+it('refuses a row whose identity number was imported with another email', async () => {
+  await importRecords([zanele]);
+  expect(await importRecords([{ ...zanele, email: 'z.dube@example.org' }])).toMatchObject({
+    importedCount: 0,
+    errors: [{ rowNumber: 2, code: 'import.identity_number_in_use' }],
+  });
+});
+
+it('accepts an identity number that only another provider has', async () => {
+  const { identityNumber } = zanele;
+  await server.setDocument('userIdentities', {
+    id: 'zanele',
+    providerId: 'another-provider',
+    identityNumber,
+  });
+  expect((await importRecords([zanele])).importedCount).toBe(1);
+});
+
 it('does not enrol again a learner who withdrew after the first import', async () => {
   await importRecords([zanele]);
   const [enrolment] = await listEnrolmentsOfZanele();

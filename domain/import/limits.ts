@@ -2,6 +2,8 @@ import { AppError } from '@/domain/common/errors';
 
 export const MAX_IMPORT_ROW_COUNT = 5000;
 export const MAX_IMPORT_FILE_BYTES = 5 * 1024 * 1024;
+/** Uncompressed. A list of MAX_IMPORT_ROW_COUNT rows and 50 columns takes about half of it. */
+export const MAX_WORKBOOK_CONTENT_BYTES = 25 * 1024 * 1024;
 /** Non-empty rows that may precede the data: titles, notes and the header. */
 export const MAX_PREAMBLE_ROW_COUNT = 30;
 

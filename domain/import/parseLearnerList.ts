@@ -7,14 +7,15 @@ import type { ParsedList, Sheet } from './types';
 
 const HEADINGS = {
   fullName:
-    /^((learner|apprentice|student)?(fullnames?|nameandsurname|namesurname)|learner|apprentice|student|vollenaam|naamenvan)$/,
+    /^((learner|apprentice|student)?(fullnames?|name(and)?surname|surname(and)?name)|learner|apprentice|student|vollenaam|naamenvan)$/,
   firstName: /^(learner|apprentice|student)?((first|given|fore)?names?|naam|voorna(am|me)|igama)$/,
   surname: /^(learner|apprentice|student)?(surname|lastname|familyname|van|isibongo)$/,
   email: /^(learner|apprentice|student)?(email(address)?|epos(adres)?|i?imeyili)$/,
+  // "Learner ID" alone is the provider's own reference, unlike "Learner ID number".
   identityNumber:
-    /^(r?sa|national)?((id|identity)(or)?(passport)?|passport|identiteits|inomboloyomazisi)(number|no|nr|nommer)?$/,
+    /^((learner|apprentice)(?!id$))?(r?sa|national)?((id|identity)(or)?(passport)?|passport|identiteits|inomboloyomazisi)(number|no|nr|nommer)?$/,
   startDate:
-    /^((start(ing)?|commencement|enroll?ment)date|start|(begin|aanvangs)datum|usukulokuqala)$/,
+    /^((start(ing)?|commencement|enroll?ment)date|start|datestarted|(begin|aanvangs)datum|usukulokuqala)$/,
 };
 
 /** What people type in an optional cell for which they have no value. */

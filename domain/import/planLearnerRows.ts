@@ -3,10 +3,10 @@ import { normalizeSearchText } from '@/domain/common/search';
 import type { DocumentReader } from '@/domain/database/reader';
 import { assertCanEnrol } from '@/domain/enrolments/prepareEnrolment';
 import type { Enrolment } from '@/domain/enrolments/types';
-import type { User } from '@/domain/people/types';
+import type { User, UserIdentity } from '@/domain/people/types';
 import type { Cohort } from '@/domain/programmes/types';
 import { mapRows } from './mapRows';
-import { buildEnrolmentsByLearnerQuery } from './queries';
+import { buildEnrolmentsByLearnerQuery, buildIdentitiesByNumberQuery } from './queries';
 import type { ImportedLearner, Intake } from './schemas';
 import type { NumberedRecord, PreviewRow, RowAction, RowError } from './types';
 
@@ -18,6 +18,13 @@ interface PlanningContext {
   /** The rows' emails that have an account at any provider. */
   usedEmails: string[];
   reader: DocumentReader;
+}
+
+interface StoredRecords {
+  /** The enrolments of the users who have one of the rows' emails. */
+  enrolments: Enrolment[];
+  /** The provider's identities that have one of the rows' identity numbers. */
+  identities: UserIdentity[];
 }
 
 /** A mistyped or shared email address must not enrol the wrong person. */
@@ -35,8 +42,8 @@ function assertSamePerson(user: User, fullName: string): void {
 }
 
 function getRowAction(
-  { email, fullName, startDate }: ImportedLearner,
-  enrolments: Enrolment[],
+  { email, fullName, identityNumber, startDate }: ImportedLearner,
+  { enrolments, identities }: StoredRecords,
   { intake, cohort, users, usedEmails }: PlanningContext,
 ): RowAction {
   if (startDate !== null && startDate >= intake.endDate) {
@@ -49,6 +56,13 @@ function getRowAction(
   if (!user) {
     if (usedEmails.includes(email)) {
       throw new AppError('people.email_in_use', 'the email has an account at another provider');
+    }
+    // A learner whose email was corrected, in the file or in the app, must not get a second account.
+    if (identities.some((identity) => identity.identityNumber === identityNumber)) {
+      throw new AppError(
+        'import.identity_number_in_use',
+        'identityNumber belongs to a user with another email',
+      );
     }
     return 'create';
   }
@@ -72,8 +86,13 @@ export async function planLearnerRows(
     userIds.length > 0
       ? await context.reader.listDocuments(buildEnrolmentsByLearnerQuery(userIds))
       : [];
+  const identityNumbers = rows.flatMap(({ record }) => record.identityNumber ?? []);
+  const identities =
+    identityNumbers.length > 0
+      ? await context.reader.listDocuments(buildIdentitiesByNumberQuery(identityNumbers))
+      : [];
   return mapRows(rows, (row) => ({
     ...row,
-    action: getRowAction(row.record, enrolments, context),
+    action: getRowAction(row.record, { enrolments, identities }, context),
   }));
 }

@@ -10,3 +10,7 @@ export function buildUsersByEmailQuery(emails: string[]): Query<'users'> {
 export function buildEnrolmentsByLearnerQuery(learnerIds: string[]): Query<'enrolments'> {
   return { collection: 'enrolments', filters: [['learnerId', 'in', learnerIds]] };
 }
+
+export function buildIdentitiesByNumberQuery(identityNumbers: string[]): Query<'userIdentities'> {
+  return { collection: 'userIdentities', filters: [['identityNumber', 'in', identityNumbers]] };
+}

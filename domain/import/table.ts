@@ -19,6 +19,8 @@ export interface Table<Column extends string> {
 }
 
 const MAX_QUOTED_VALUE_LENGTH = 60;
+/** What Excel writes to a CSV file for a failed formula. In a workbook, such a cell reads as blank. */
+const FORMULA_ERROR_PATTERN = /^#(N\/A|[A-Z/\d]+[!?])$/;
 
 /** Reduces "E-mail address (work) *" to "emailaddress". */
 function normalizeHeading(heading: string): string {
@@ -30,7 +32,8 @@ function normalizeCell(cell = ''): string {
     .normalize('NFC')
     .replace(/[\u200b\u200e\u200f]/g, '')
     .replace(/[\s\u0000-\u001f]+/g, ' ')
-    .trim();
+    .trim()
+    .replace(FORMULA_ERROR_PATTERN, '');
 }
 
 function findColumnIndexes<Column extends string>(

@@ -13,10 +13,11 @@ import { authenticateToken } from '../common/authentication';
 import { database } from '../common/database';
 import { defineCallable } from '../common/defineCallable';
 
-// Base64 adds a third to the file's size.
 const OPTIONS = {
   memory: '1GiB',
-  concurrency: 4,
+  // A compressed workbook within the size limit can take hundreds of megabytes to parse.
+  concurrency: 1,
+  // Base64 adds a third to the file's size.
   maxRequestBytes: MAX_IMPORT_FILE_BYTES * 1.5,
 } as const;
 

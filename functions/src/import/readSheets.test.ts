@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { zipSync } from 'fflate';
 import { encode } from 'iconv-lite';
-import { MAX_IMPORT_FILE_BYTES } from '@/domain/import/limits';
+import { MAX_IMPORT_FILE_BYTES, MAX_WORKBOOK_CONTENT_BYTES } from '@/domain/import/limits';
 import { parseLearnerList } from '@/domain/import/parseLearnerList';
 import { readSheets } from './readSheets';
 
@@ -32,6 +33,11 @@ it.each([
     `Intake, Group A, 2027\n${CLEAN_CSV.replaceAll(',', ';')}`,
   ],
   ['empty rows', CLEAN_CSV.replaceAll('\n', '\n,,,\n\n')],
+  ['a failed formula in an optional cell', CLEAN_CSV.replace(',,', ',#N/A,#REF!')],
+  [
+    'other usual headings',
+    CLEAN_CSV.replace(/.*/, 'Surname and name,Learner e-mail,Learner ID number,Date started'),
+  ],
   ['mixed line ends', CLEAN_CSV.replace('\n', '\r\n')],
   ['a byte-order mark', `\ufeff${CLEAN_CSV}`],
   ['Windows-1252', encode(CLEAN_CSV, 'windows-1252')],
@@ -49,6 +55,19 @@ it('reads a workbook with a title, a date cell and an identity number in number 
   ]);
 });
 
+it('reports a failed formula in the name column as a missing name', async () => {
+  const { errors } = await parseFile('list.csv', 'Name,Email\n#N/A,zanele@example.org');
+  expect(errors).toMatchObject([{ rowNumber: 2, code: 'import.missing_name' }]);
+});
+
+it('does not read a Learner ID column as identity numbers', async () => {
+  const list = await parseFile(
+    'list.csv',
+    'Learner ID,Name,Email\nL20417,Zanele,zanele@example.org',
+  );
+  expect(list.ignoredHeadings).toEqual(['Learner ID']);
+});
+
 it('counts title and empty rows in row numbers', async () => {
   const { errors } = await parseFile('list.csv', 'Intake\n\nName;Email\n\nZanele;');
   expect(errors).toMatchObject([{ rowNumber: 5, code: 'import.missing_email' }]);
@@ -63,4 +82,11 @@ it.each([
   ['import.unreadable_file', 'list.xlsx', CLEAN_CSV],
 ])('refuses a file with %s', async (code, fileName, content) => {
   await expect(parseFile(fileName, content)).rejects.toMatchObject({ code });
+});
+
+it('refuses a workbook by its uncompressed size without parsing it', async () => {
+  const content = zipSync({ 'sheet1.xml': new Uint8Array(MAX_WORKBOOK_CONTENT_BYTES + 1) });
+  await expect(parseFile('list.xlsx', Buffer.from(content))).rejects.toMatchObject({
+    code: 'import.workbook_too_large',
+  });
 });

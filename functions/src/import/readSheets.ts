@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { analyse } from 'chardet';
+import { unzipSync } from 'fflate';
 import { decode } from 'iconv-lite';
 import { parse } from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
@@ -8,6 +9,7 @@ import {
   assertImportFileSize,
   MAX_IMPORT_ROW_COUNT,
   MAX_PREAMBLE_ROW_COUNT,
+  MAX_WORKBOOK_CONTENT_BYTES,
 } from '@/domain/import/limits';
 import type { Sheet, SheetRow } from '@/domain/import/types';
 
@@ -51,7 +53,25 @@ function formatCell(value: unknown): string {
   return value instanceof Date ? value.toISOString().slice(0, 10) : String(value ?? '');
 }
 
+/** Reads only the archive's directory, because a workbook is parsed whole before its rows are counted. */
+function assertWorkbookSize(content: Buffer): void {
+  let contentBytes = 0;
+  unzipSync(content, {
+    filter({ originalSize }) {
+      contentBytes += originalSize;
+      return false;
+    },
+  });
+  if (contentBytes > MAX_WORKBOOK_CONTENT_BYTES) {
+    throw new AppError(
+      'import.workbook_too_large',
+      `contentBytes ${contentBytes} exceeds ${MAX_WORKBOOK_CONTENT_BYTES}`,
+    );
+  }
+}
+
 async function readWorkbookSheets(content: Buffer): Promise<Sheet[]> {
+  assertWorkbookSize(content);
   const worksheets = await readWorkbook(content);
   return worksheets.map(({ data }) =>
     data
@@ -70,6 +90,9 @@ export async function readSheets(fileName: string, content: Buffer): Promise<She
   try {
     return extension === '.xlsx' ? await readWorkbookSheets(content) : readTextSheets(content);
   } catch (error) {
+    if (error instanceof AppError) {
+      throw error;
+    }
     throw new AppError('import.unreadable_file', `cannot read the ${extension} file: ${error}`);
   }
 }
