@@ -15,12 +15,13 @@ export function IntegrityCheckScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const check = useIntegrityCheck();
+  const startKey = check.isIdle ? 'audit.check.start' : 'audit.check.startAgain';
   return (
     <Screen
       title={t('audit.check.title')}
       footer={
         <Button
-          label={t(check.result || check.error ? 'audit.check.startAgain' : 'audit.check.start')}
+          label={t(check.isRunning ? 'audit.check.running' : startKey)}
           isLoading={check.isRunning}
           onPress={() => check.start(null)}
         />

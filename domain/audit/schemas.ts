@@ -1,5 +1,4 @@
 import * as z from 'zod/mini';
-import { idSchema } from '@/domain/common/schemas';
 
 /** Accepts capitals, and the spaces and line breaks that copying from an email can add. */
 const hashSchema = z.string().check(
@@ -12,7 +11,9 @@ export const checkpointSchema = z.object({
   hash: hashSchema,
 });
 
-const chainCursorSchema = z.extend(checkpointSchema, { id: idSchema });
+/** An event id joins a user id, a commandId and an index, so it can be longer than other ids. */
+const eventIdSchema = z.string().check(z.regex(/^[A-Za-z0-9][\w-]{0,499}$/));
+const chainCursorSchema = z.extend(checkpointSchema, { id: eventIdSchema });
 
 export const verificationRequestSchema = z.object({
   /** The cursor of the previous response; null starts at the first event. */

@@ -79,6 +79,13 @@ describe('an intact chain', () => {
     expect(await verifyAsAdmin()).toEqual({ status: 'intact', verifiedCount: 6 });
   });
 
+  it('continues after a segment that ends at the event of a 200-character commandId', async () => {
+    const pendingEvents = buildPendingEvents(SEGMENT_SIZE + 1);
+    pendingEvents[SEGMENT_SIZE - 1].id = `${admin.id}_${'x'.repeat(200)}_0`;
+    await storeChain(pendingEvents);
+    expect(await verifyAsAdmin()).toEqual({ status: 'intact', verifiedCount: SEGMENT_SIZE + 1 });
+  });
+
   it('reports progress after each segment', async () => {
     const totalCount = 2 * SEGMENT_SIZE + 1;
     await storeChain(buildPendingEvents(totalCount));
