@@ -40,6 +40,7 @@ function ReassignmentForm({ mentorId, assignments }: ReassignmentFormProps): Rea
       .map(({ enrolmentId }) => enrolmentId),
   });
   const newMentor = useController({ control, name: 'newMentorId' });
+  const { ref: newMentorRef } = newMentor.field;
   const selection = useController({ control, name: 'enrolmentIds' });
   const { isDirty } = useFormState({ control });
   const [newMentorName, setNewMentorName] = useState('');
@@ -72,6 +73,7 @@ function ReassignmentForm({ mentorId, assignments }: ReassignmentFormProps): Rea
     >
       <Banner tone="info" message={t('enrolments.reassign.notice')} />
       <PickerInput
+        ref={newMentorRef}
         label={t('enrolments.reassign.newMentor')}
         icon="chevron-down"
         valueText={newMentorName}
