@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -16,7 +17,7 @@ import type { RowError } from '@/domain/import/types';
 import { ImportStepper } from './ImportStepper';
 import { ProblemRow } from './ProblemRow';
 import type { ListKind } from './types';
-import { useImportRun } from './useImportRun';
+import { useImportRun, type ImportRun } from './useImportRun';
 
 const MAX_LISTED_ERROR_COUNT = 30;
 
@@ -49,6 +50,32 @@ function useStopConfirmation(isRunning: boolean): void {
   usePreventRemove(isRunning, ({ data }) => void confirmStop(data.action));
 }
 
+interface RunningImportProps {
+  title: string;
+  run: ImportRun;
+  rowCount: number;
+}
+
+function RunningImport({ title, run, rowCount }: RunningImportProps): ReactElement {
+  const { t } = useTranslation();
+  // A screen lock would suspend the app between batches.
+  useKeepAwake('import', { suppressDeactivateWarnings: true });
+  const doneCount = run.importedCount + run.skippedCount + run.errors.length;
+  return (
+    <Screen title={title}>
+      <ImportStepper step="run" />
+      <Card>
+        <Text variant="figure" color="figure" aria-live="polite">
+          {t('import.progress', { doneCount, rowCount })}
+        </Text>
+        <ProgressBar label={title} percent={(doneCount / rowCount) * 100} />
+        <Text variant="secondary">{t('import.keepOpen')}</Text>
+      </Card>
+      <ErrorBanner title={t('import.runError')} error={run.error} onRetry={run.retry} />
+    </Screen>
+  );
+}
+
 export function ProgressStep({
   listKind,
   requests,
@@ -63,20 +90,7 @@ export function ProgressStep({
   const title = t(`import.${listKind}.title`);
 
   if (!run.isComplete) {
-    const doneCount = run.importedCount + run.skippedCount + run.errors.length;
-    return (
-      <Screen title={title}>
-        <ImportStepper step="run" />
-        <Card>
-          <Text variant="figure" color="figure" aria-live="polite">
-            {t('import.progress', { doneCount, rowCount })}
-          </Text>
-          <ProgressBar label={title} percent={(doneCount / rowCount) * 100} />
-          <Text variant="secondary">{t('import.keepOpen')}</Text>
-        </Card>
-        <ErrorBanner title={t('import.runError')} error={run.error} onRetry={run.retry} />
-      </Screen>
-    );
+    return <RunningImport title={title} run={run} rowCount={rowCount} />;
   }
 
   const errors = [...run.errors, ...previewErrors];
