@@ -4,6 +4,7 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { expoFilePicker } from './expoFilePicker';
 
 jest.mock('expo-camera', () => ({
@@ -15,6 +16,7 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: async () => ({ granted: true }),
+  requestMediaLibraryPermissionsAsync: async () => ({ granted: false }),
 }));
 
 const CANCELLED_RESULT = { canceled: true, assets: null };
@@ -90,6 +92,6 @@ it.each([
 });
 
 it('reports the storage permission that the camera needs up to Android 9', async () => {
-  launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValueOnce(28);
   await expect(expoFilePicker.takePhoto()).rejects.toMatchObject({ permission: 'library' });
 });

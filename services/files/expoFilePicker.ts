@@ -8,6 +8,7 @@ import {
   requestMediaLibraryPermissionsAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { findFileTypeByName, JPEG_CONTENT_TYPE } from '@/domain/media/fileTypes';
 import {
   MediaPermissionError,
@@ -15,6 +16,8 @@ import {
   type MediaPermission,
   type PickedFile,
 } from './FileServices';
+
+const ANDROID_9_API_LEVEL = 28;
 
 const PERMISSION_REQUESTS: Record<MediaPermission, () => Promise<{ granted: boolean }>> = {
   camera: () => requestCameraPermissionsAsync(),
@@ -39,13 +42,11 @@ export const expoFilePicker: FilePicker = {
   },
 
   async takePhoto() {
-    const result = await launchCameraAsync({ mediaTypes: ['images'] }).catch((error) => {
-      // Up to Android 9, the camera also asks for the storage permission that the library uses.
-      throw error.code === 'ERR_USER_REJECTED_PERMISSIONS'
-        ? new MediaPermissionError('library')
-        : error;
-    });
-    return listPickedFiles(result);
+    const needsStorage = Platform.OS === 'android' && Platform.Version <= ANDROID_9_API_LEVEL;
+    if (needsStorage && !(await requestMediaLibraryPermissionsAsync()).granted) {
+      throw new MediaPermissionError('library');
+    }
+    return listPickedFiles(await launchCameraAsync({ mediaTypes: ['images'] }));
   },
 
   async pickFromLibrary({ allowsVideo, maxCount }) {
