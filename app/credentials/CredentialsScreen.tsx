@@ -5,7 +5,7 @@ import { ListScreen } from '@/components/ListScreen';
 import { Text } from '@/components/Text';
 import { useSession } from '@/contexts/SessionContext';
 import { ScanButton } from './ScanButton';
-import { StatementRow } from './StatementRow';
+import { StatementCard } from './StatementCard';
 import { useLearnerStatements } from './useStatements';
 
 export function CredentialsScreen(): ReactElement {
@@ -21,6 +21,7 @@ export function CredentialsScreen(): ReactElement {
           <Text variant="secondary">{t('credentials.listHint')}</Text>
         )
       }
+      layout="cards"
       query={statementsQuery}
       errorTitle={t('credentials.listError')}
       empty={{
@@ -33,7 +34,7 @@ export function CredentialsScreen(): ReactElement {
         },
       }}
       getKey={(statement) => statement.id}
-      renderRow={(statement) => <StatementRow statement={statement} />}
+      renderRow={(statement) => <StatementCard statement={statement} />}
     />
   );
 }

@@ -15,17 +15,15 @@ export function StatementResultRow({ result }: { result: StatementResult }): Rea
   const { formatTimestampDate } = useFormatters();
   return (
     <Stack accessible gap={2} style={styles.row}>
+      <Text variant="bodyStrong">{result.moduleTitle}</Text>
       <Row justify="space-between" gap={spacing.tiny} wrap>
-        <Text variant="bodyStrong" style={styles.text}>
-          {result.moduleTitle}
-        </Text>
+        <Stack gap={0} style={styles.details}>
+          <Text variant="secondary">
+            {t('learning.codeAndCredits', { code: result.moduleCode, count: result.credits })}
+          </Text>
+          <Text variant="caption">{formatTimestampDate(result.recordedAt)}</Text>
+        </Stack>
         <OutcomeChip outcome={result.outcome} />
-      </Row>
-      <Row justify="space-between" gap={spacing.tiny} wrap>
-        <Text variant="secondary" style={styles.text}>
-          {t('learning.codeAndCredits', { code: result.moduleCode, count: result.credits })}
-        </Text>
-        <Text variant="caption">{formatTimestampDate(result.recordedAt)}</Text>
       </Row>
     </Stack>
   );
@@ -33,5 +31,5 @@ export function StatementResultRow({ result }: { result: StatementResult }): Rea
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.gap },
-  text: { maxWidth: '100%' },
+  details: { maxWidth: '100%' },
 });

@@ -19,16 +19,6 @@ export function ExportsScreen(): ReactElement {
   const [delimiter, setDelimiter] = useState<CsvDelimiter>(',');
   return (
     <Screen title={t('exports.title')} onRefresh={cohortsQuery.refetch}>
-      <SelectInput<CsvDelimiter>
-        label={t('exports.delimiter.label')}
-        hint={t('exports.delimiter.hint')}
-        options={[
-          { value: ',', label: t('exports.delimiter.comma') },
-          { value: ';', label: t('exports.delimiter.semicolon') },
-        ]}
-        value={delimiter}
-        onChange={setDelimiter}
-      />
       <SectionHeader title={t('exports.cohortSection')} />
       <QueryState query={cohortsQuery} errorTitle={t('exports.loadError')}>
         {(cohorts) => (
@@ -45,6 +35,16 @@ export function ExportsScreen(): ReactElement {
           task={(context) => exportAuditLog({ ...context, delimiter })}
         />
       </RowGroup>
+      <SelectInput<CsvDelimiter>
+        label={t('exports.delimiter.label')}
+        hint={t('exports.delimiter.hint')}
+        options={[
+          { value: ',', label: t('exports.delimiter.comma') },
+          { value: ';', label: t('exports.delimiter.semicolon') },
+        ]}
+        value={delimiter}
+        onChange={setDelimiter}
+      />
       <Banner tone="info" icon="lock-outline" message={t('exports.privacyNote')} />
     </Screen>
   );

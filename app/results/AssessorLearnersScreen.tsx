@@ -31,7 +31,7 @@ export function AssessorLearnersScreen(): ReactElement {
       <ListRow
         leading={<Avatar name={enrolment.learnerName} />}
         title={enrolment.learnerName}
-        subtitle={`${enrolment.programmeTitle} · ${enrolment.cohortName}`}
+        subtitle={enrolment.programmeTitle}
         hasChevron={false}
         onPress={() => navigation.navigate('LearnerResults', { enrolmentId: enrolment.id })}
       >

@@ -6,14 +6,17 @@ import type { ShareableFile } from '@/services/sharing/SharingService';
 import { readRecordPages } from '../readRecords';
 import { createCsv, type CsvColumn, type CsvExportContext } from './createCsv';
 
+/** A tampered event's stored payload can have any shape. */
+type AuditRow = AuditEvent & { sanitizedPayload: AuditEvent['payload'] };
+
 /** The headings are the field names of the hash format in docs/audit.md. */
-const COLUMNS: CsvColumn<AuditEvent>[] = [
+const COLUMNS: CsvColumn<AuditRow>[] = [
   ['sequenceNumber', (event) => event.sequenceNumber],
   ['at', (event) => event.at],
-  ['actorName', (event) => sanitizeEvent(event).payload.actorName],
+  ['actorName', (event) => event.sanitizedPayload.actorName],
   ['action', (event) => event.action],
-  ['label', (event) => sanitizeEvent(event).payload.label],
-  ['subjectName', (event) => sanitizeEvent(event).payload.subject?.fullName ?? null],
+  ['label', (event) => event.sanitizedPayload.label],
+  ['subjectName', (event) => event.sanitizedPayload.subject?.fullName ?? null],
   ['actorId', (event) => event.actorId],
   ['entity', (event) => event.entity],
   ['entityId', (event) => event.entityId],
@@ -23,7 +26,13 @@ const COLUMNS: CsvColumn<AuditEvent>[] = [
   ['hash', (event) => event.hash],
 ];
 
+async function* readAuditRows(context: CsvExportContext): AsyncGenerator<AuditRow[]> {
+  for await (const events of readRecordPages([buildChainQuery()], context)) {
+    yield events.map((event) => ({ ...event, sanitizedPayload: sanitizeEvent(event).payload }));
+  }
+}
+
 export function exportAuditLog(context: CsvExportContext): Promise<ShareableFile> {
-  const pages = readRecordPages([buildChainQuery()], context);
+  const pages = readAuditRows(context);
   return createCsv({ title: 'Audit log', columns: COLUMNS, pages }, context);
 }

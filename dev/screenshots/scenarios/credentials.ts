@@ -1,5 +1,8 @@
+import { toDataURL } from 'qrcode';
+import { getSampleEnrolmentId } from '@/demo/sampleData/enrolments';
+import { sampleModules } from '@/demo/sampleData/modules';
 import { getSampleStatementId } from '@/demo/sampleData/results';
-import { sampleLearners } from '@/demo/sampleData/users';
+import { sampleLearners, sampleUserByRole } from '@/demo/sampleData/users';
 import type { StatementResult } from '@/domain/credentials/types';
 import { updateDocument } from '@/domain/database/writes';
 import { OUTCOMES } from '@/domain/results/types';
@@ -8,6 +11,7 @@ import type { Scenario } from '../types';
 
 const STATEMENT_ID = getSampleStatementId(sampleLearners.thandi);
 const STATEMENT_PATH = `statements/${STATEMENT_ID}`;
+const TYPED_VERIFY_CODE = 'A'.repeat(22);
 
 const LONG_RESULTS: StatementResult[] = OUTCOMES.map((outcome) => ({
   moduleId: outcome,
@@ -18,18 +22,27 @@ const LONG_RESULTS: StatementResult[] = OUTCOMES.map((outcome) => ({
   recordedAt: '2026-11-30T10:00:00.000Z',
 }));
 
-/** Without a BarcodeDetector in the page, expo-camera tries to download one. */
-async function openScanner(app: AppDriver, qrCodeTexts: string[] = []): Promise<void> {
-  const barcodes = qrCodeTexts.map((rawValue) => ({
-    rawValue,
-    format: 'qr_code',
-    boundingBox: {},
-  }));
-  await app.page.context().grantPermissions(['camera']);
+/** Replaces the camera's stream with a picture of a QR code. */
+async function showQrCodeToCamera(app: AppDriver, qrCodeText: string): Promise<void> {
+  const imageUri = await toDataURL(qrCodeText, { width: 480, margin: 14 });
   await app.page.addScriptTag({
-    content: `window.BarcodeDetector = class { async detect() { return ${JSON.stringify(barcodes)}; } };`,
+    content: `navigator.mediaDevices.getUserMedia = async () => {
+      const image = Object.assign(new Image(), { src: '${imageUri}' });
+      const canvas = Object.assign(document.createElement('canvas'), { width: 480, height: 480 });
+      setInterval(() => canvas.getContext('2d').drawImage(image, 0, 0), 100);
+      return canvas.captureStream();
+    };`,
   });
+}
+
+async function openScanner(app: AppDriver): Promise<void> {
+  await app.page.context().grantPermissions(['camera']);
   await app.tap(app.t('credentials.scanner.title'));
+}
+
+async function typeVerifyCode(app: AppDriver): Promise<void> {
+  await app.fill(app.t('credentials.scanner.code'), TYPED_VERIFY_CODE);
+  await app.tap(app.t('credentials.scanner.submit'));
 }
 
 export const scenarios: Scenario[] = [
@@ -63,9 +76,23 @@ export const scenarios: Scenario[] = [
     async run(app) {
       await openScanner(app);
       await app.capture('scanner');
-      await app.fill(app.t('credentials.scanner.code'), 'A'.repeat(22));
-      await app.tap(app.t('credentials.scanner.submit'));
+      await typeVerifyCode(app);
       await app.capture('not-found');
+    },
+  },
+  {
+    name: 'verified-revoked',
+    role: 'learner',
+    path: 'credentials',
+    writes: [
+      updateDocument('statements', STATEMENT_ID, {
+        verifyCode: TYPED_VERIFY_CODE,
+        revokedAt: '2027-01-05T10:00:00.000Z',
+      }),
+    ],
+    async run(app) {
+      await openScanner(app);
+      await typeVerifyCode(app);
     },
   },
   {
@@ -73,7 +100,8 @@ export const scenarios: Scenario[] = [
     role: 'learner',
     path: 'credentials',
     async run(app) {
-      await openScanner(app, ['https://example.org/statement']);
+      await showQrCodeToCamera(app, 'https://example.org/statement');
+      await openScanner(app);
       await app.waitForText(app.t('credentials.scanner.refusedTitle'));
     },
   },
@@ -110,6 +138,25 @@ export const scenarios: Scenario[] = [
       await app.tap(app.t('common.back'));
       await app.tap(app.t('common.tabs.statements'));
       await app.capture('statements');
+    },
+  },
+  {
+    name: 'warnings',
+    role: 'assessor',
+    async run(app) {
+      await app.tap(app.t('common.tabs.learners'));
+      await app.tap(sampleLearners.thandi.fullName);
+      await app.tap(app.t('credentials.preview.title'));
+      await app.capture('duplicate');
+      await app.tap(app.t('common.back'));
+      await app.runCommand(sampleUserByRole.assessor, 'recordModuleResult', {
+        enrolmentId: getSampleEnrolmentId(sampleLearners.thandi),
+        moduleId: sampleModules.tools.id,
+        attemptNumber: 2,
+        outcome: 'not_yet_competent',
+        comment: 'Measure the journal again.',
+      });
+      await app.capture('outdated');
     },
   },
   {

@@ -119,9 +119,13 @@ export const PAGE_STYLE = html`<style>
   .card > * + * {
     border-top: 1px solid var(--divider);
   }
+  li > * + * {
+    margin-top: 3px;
+  }
   .detail {
     display: flex;
     flex-wrap: wrap;
+    align-items: center;
     justify-content: space-between;
     gap: 2px 12px;
   }
