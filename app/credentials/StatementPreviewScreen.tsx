@@ -31,7 +31,10 @@ export function StatementPreviewScreen({ route }: RouteProps<'StatementPreview'>
     errorTitle: t('credentials.preview.issueError'),
     onSuccess(): void {
       showMessage(t('credentials.preview.issued'));
-      openStatement(id);
+      // The user may have left during the request, or retried it from another screen's snackbar.
+      if (navigation.isFocused()) {
+        openStatement(id);
+      }
     },
   };
   const issue = useCommand('issueStatement', commandOptions);

@@ -16,14 +16,12 @@ export function StatementResultRow({ result }: { result: StatementResult }): Rea
   return (
     <Stack accessible gap={2} style={styles.row}>
       <Text variant="bodyStrong">{result.moduleTitle}</Text>
-      <Row justify="space-between" gap={spacing.tiny} wrap>
-        <Stack gap={0} style={styles.details}>
-          <Text variant="secondary">
-            {t('learning.codeAndCredits', { code: result.moduleCode, count: result.credits })}
-          </Text>
-          <Text variant="caption">{formatTimestampDate(result.recordedAt)}</Text>
-        </Stack>
+      <Text variant="secondary">
+        {t('learning.codeAndCredits', { code: result.moduleCode, count: result.credits })}
+      </Text>
+      <Row justify="space-between" gap={spacing.tiny} wrap style={styles.outcome}>
         <OutcomeChip outcome={result.outcome} />
+        <Text variant="caption">{formatTimestampDate(result.recordedAt)}</Text>
       </Row>
     </Stack>
   );
@@ -31,5 +29,5 @@ export function StatementResultRow({ result }: { result: StatementResult }): Rea
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.gap },
-  details: { maxWidth: '100%' },
+  outcome: { marginTop: spacing.tiny },
 });

@@ -48,6 +48,22 @@ describe('an assessor', () => {
     expect(await readRenderedQrCode()).toContain(verifyCode);
   });
 
+  it('stays on the current screen when an issue succeeds after they left the preview', async () => {
+    const { goOffline, goOnline } = await renderApp({ user: assessor, server });
+    await openLearnerResults('Thandi Mokoena');
+    await pressButton('Preview statement');
+    await screen.findByRole('button', { name: 'Issue statement' });
+    await goOffline();
+    await pressButton('Issue statement');
+    await screen.findByText('We couldn’t issue this statement');
+    await pressButton('Back');
+    await goOnline();
+    await waitFor(() => expect(screen.queryByText(/Offline/)).not.toBeOnTheScreen());
+    await pressButton('Retry');
+    await screen.findByText('Statement issued');
+    expect(screen.getByRole('button', { name: 'Preview statement' })).toBeOnTheScreen();
+  });
+
   it('cannot issue the same results twice', async () => {
     await issueTestStatement(server);
     await renderApp({ user: assessor, server });

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation, type RouteProps } from '@/app/navigation/useAppNavigation';
+import { useFormCommand } from '@/app/admin/useFormCommand';
+import type { RouteProps } from '@/app/navigation/useAppNavigation';
 import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChoiceCards } from '@/components/ChoiceCards';
+import { FieldFrame } from '@/components/form/FieldFrame';
 import { FieldMessage } from '@/components/form/FieldMessage';
 import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
@@ -13,9 +15,8 @@ import { ListRow } from '@/components/ListRow';
 import { QueryState } from '@/components/QueryState';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
-import { useCommand } from '@/contexts/data/useCommand';
-import { useSnackbar } from '@/contexts/SnackbarContext';
-import { useDiscardConfirmation } from '@/contexts/useDiscardConfirmation';
+import { spacing } from '@/config/theme';
+import { getModuleLabel } from '@/domain/logbook/getModuleLabel';
 import { moduleResultSchema } from '@/domain/results/schemas';
 import { OUTCOMES } from '@/domain/results/types';
 import { OUTCOME_APPEARANCES } from './OutcomeChip';
@@ -23,8 +24,6 @@ import { useModuleStanding } from './useLearnerResults';
 
 export function ResultFormScreen({ route }: RouteProps<'ResultForm'>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { showMessage } = useSnackbar();
   const standingQuery = useModuleStanding(route.params.enrolmentId, route.params.moduleId);
   const { control, handleSubmit } = useZodForm(moduleResultSchema, {
     ...route.params,
@@ -32,14 +31,11 @@ export function ResultFormScreen({ route }: RouteProps<'ResultForm'>): ReactElem
     comment: '',
   });
   const outcome = useController({ control, name: 'outcome', rules: { deps: 'comment' } });
-  const { allowLeaving } = useDiscardConfirmation(useFormState({ control }).isDirty);
-  const { execute, isPending } = useCommand('recordModuleResult', {
+  const { ref: outcomeRef } = outcome.field;
+  const { isDirty } = useFormState({ control });
+  const { execute, isPending } = useFormCommand('recordModuleResult', {
+    isDirty,
     errorTitle: t('results.form.saveError'),
-    onSuccess() {
-      showMessage(t('results.form.saved'));
-      allowLeaving();
-      navigation.goBack();
-    },
   });
   const isNotYetCompetent = outcome.field.value === 'not_yet_competent';
   const latestResult = standingQuery.data?.standing.result;
@@ -61,21 +57,23 @@ export function ResultFormScreen({ route }: RouteProps<'ResultForm'>): ReactElem
             <ListRow
               leading={<Avatar name={summary.learnerName} />}
               title={summary.learnerName}
-              subtitle={`${standing.module.moduleCode} ${standing.module.title}`}
+              subtitle={getModuleLabel(standing.module)}
             />
           </RowGroup>
         )}
       </QueryState>
-      <ChoiceCards
-        options={OUTCOMES.map((value) => ({
-          ...OUTCOME_APPEARANCES[value],
-          value,
-          label: t(`results.outcomes.${value}`),
-        }))}
-        value={outcome.field.value}
-        onChange={outcome.field.onChange}
-      />
-      <FieldMessage errorMessage={outcome.fieldState.error?.message} />
+      <FieldFrame ref={outcomeRef} gap={spacing.gap}>
+        <ChoiceCards
+          options={OUTCOMES.map((value) => ({
+            ...OUTCOME_APPEARANCES[value],
+            value,
+            label: t(`results.outcomes.${value}`),
+          }))}
+          value={outcome.field.value}
+          onChange={outcome.field.onChange}
+        />
+        <FieldMessage errorMessage={outcome.fieldState.error?.message} />
+      </FieldFrame>
       {isNotYetCompetent && latestResult?.outcome === 'competent' && (
         <Banner
           tone="warning"

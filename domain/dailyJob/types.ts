@@ -2,7 +2,7 @@ import type { DocumentReader } from '@/domain/database/reader';
 import type { ServerDatabase } from '@/domain/database/ServerDatabase';
 import type { Provider, User } from '@/domain/people/types';
 
-export interface PendingSignOff {
+interface PendingSignOff {
   learnerName: string;
   entryCount: number;
 }

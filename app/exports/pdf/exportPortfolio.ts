@@ -5,6 +5,7 @@ import { formatAssessor, OUTCOME_CHIPS } from '@/domain/credentials/statementHtm
 import { requireDocument } from '@/domain/database/reader';
 import { html, type Html } from '@/domain/exports/html';
 import { buildEnrolmentEvidenceQuery } from '@/domain/exports/queries';
+import { getEvidenceModuleLabel } from '@/domain/portfolio/getEvidenceModuleLabel';
 import type { Evidence } from '@/domain/portfolio/types';
 import type { ShareableFile } from '@/services/sharing/SharingService';
 import type { ExportContext } from '../ExportTask';
@@ -63,7 +64,7 @@ function renderModules(versions: IllustratedEvidence[], subject: string): Html[]
   );
   const byItem = [...groupBy(oldestFirst, (version) => version.itemId).values()].flat();
   return [...groupBy(byItem, (version) => version.moduleId).values()]
-    .map((rows) => ({ title: `${rows[0].moduleCode} ${rows[0].moduleTitle}`, rows }))
+    .map((rows) => ({ title: getEvidenceModuleLabel(rows[0]), rows }))
     .sort((left, right) => left.title.localeCompare(right.title))
     .map((table) => renderTable({ ...table, subject, columns: COLUMNS }));
 }
