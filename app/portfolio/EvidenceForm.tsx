@@ -31,7 +31,10 @@ export function EvidenceForm({ initialDraft, enrolment }: EvidenceFormProps): Re
     useEvidenceForm(initialDraft);
   const { control } = form;
   const { errors, isSubmitting } = useFormState({ control });
-  const { field: filesField, fieldState: filesState } = useController({ control, name: 'files' });
+  const {
+    field: { ref: filesRef, ...filesField },
+    fieldState: filesState,
+  } = useController({ control, name: 'files' });
   const [isAddingFiles, setIsAddingFiles] = useState(false);
   const moduleId = useWatch({ control, name: 'moduleId' });
   const modulesQuery = usePublishedModules(enrolment.programmeId);
@@ -79,6 +82,7 @@ export function EvidenceForm({ initialDraft, enrolment }: EvidenceFormProps): Re
         />
       )}
       <MediaField
+        ref={filesRef}
         purpose="evidence"
         ownerId={initialDraft.id}
         files={filesField.value}

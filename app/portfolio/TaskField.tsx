@@ -16,11 +16,11 @@ interface TaskFieldProps {
 export function TaskField({ control, tasks }: TaskFieldProps): ReactElement {
   const { t } = useTranslation();
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name: 'task' });
   const [isTyped, setIsTyped] = useState(value !== '' && !tasks.includes(value));
-  const textInputProps = { value, onChangeText: onChange, errorMessage: error?.message };
+  const textInputProps = { ref, value, onChangeText: onChange, errorMessage: error?.message };
   if (tasks.length === 0) {
     return <TextInput label={t('portfolio.form.task')} {...textInputProps} />;
   }
@@ -40,6 +40,7 @@ export function TaskField({ control, tasks }: TaskFieldProps): ReactElement {
   return (
     <>
       <SelectInput
+        ref={isTyped ? undefined : ref}
         label={t('portfolio.form.task')}
         options={options}
         value={isTyped ? null : value}
