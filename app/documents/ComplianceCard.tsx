@@ -19,7 +19,9 @@ export function ComplianceCard({ items }: { items: ChecklistItem[] }): ReactElem
   const outstandingCount = requiredItems.filter(isUploadNeeded).length;
   const verifiedCount = requiredItems.filter((item) => item.status === 'verified').length;
   const uploadedCount = requiredCount - verifiedCount - outstandingCount;
-  const completeTitle = t(uploadedCount > 0 ? 'documents.allUploaded' : 'documents.allVerified');
+  const completeTitle = t(
+    uploadedCount > 0 ? 'documents.noneOutstanding' : 'documents.allVerified',
+  );
   const progressText = t('documents.verifiedProgress', { verifiedCount, requiredCount });
   return (
     <Card>

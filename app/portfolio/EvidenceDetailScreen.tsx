@@ -68,8 +68,9 @@ function StoredEvidenceDetail({ evidenceId }: { evidenceId: string }): ReactElem
             {!evidence.isLatestVersion && (
               <Banner tone="info" message={t('portfolio.detail.superseded')} />
             )}
+            {canResubmit(evidence) && <DecisionCard evidence={evidence} />}
             <SubmittedEvidence evidence={evidence} />
-            <DecisionCard evidence={evidence} />
+            {!canResubmit(evidence) && <DecisionCard evidence={evidence} />}
           </>
         )}
       </QueryState>

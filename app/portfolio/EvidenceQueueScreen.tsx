@@ -5,6 +5,7 @@ import { ListScreen } from '@/components/ListScreen';
 import { Row } from '@/components/Row';
 import { StatusChip } from '@/components/StatusChip';
 import { useFormatters } from '@/components/useFormatters';
+import { Text } from '@/components/Text';
 import { spacing } from '@/config/theme';
 import { useNow } from '@/contexts/useNow';
 import { EvidenceCardFrame } from './EvidenceCardFrame';
@@ -42,12 +43,8 @@ export function EvidenceQueueScreen(): ReactElement {
           files={evidence.media}
           onPress={() => openReview(evidence)}
         >
-          <Row wrap gap={spacing.tiny}>
-            <StatusChip
-              tone="neutral"
-              icon="clock-outline"
-              label={formatTimeAgo(evidence.submittedAt, now)}
-            />
+          <Row wrap gap={spacing.small}>
+            <Text variant="caption">{formatTimeAgo(evidence.submittedAt, now)}</Text>
             {evidence.version > 1 && (
               <StatusChip
                 tone="figure"
