@@ -10,6 +10,7 @@ import { sizes, spacing } from '@/config/theme';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
+import { useSystemBack } from './useSystemBack';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -25,6 +26,7 @@ export function ScreenHeader({ title, actions, onBack }: ScreenHeaderProps): Rea
   const isTabScreen = use(BottomTabBarHeightContext) !== undefined;
   const goBack =
     onBack ?? (!isTabScreen && navigation?.canGoBack() ? navigation.goBack : undefined);
+  useSystemBack(onBack);
   return (
     <Row gap={spacing.small} style={[styles.header, { paddingTop: insets.top + spacing.small }]}>
       {goBack && <IconButton icon="chevron-left" label={t('common.back')} onPress={goBack} />}

@@ -8,6 +8,7 @@ import { ScreenFrame } from '@/components/ScreenFrame';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useHasLargeText } from '@/components/useHasLargeText';
+import { useSystemBack } from '@/components/useSystemBack';
 import { spacing } from '@/config/theme';
 import { ONBOARDING_PAGES, OnboardingIllustration } from './OnboardingIllustration';
 
@@ -21,10 +22,12 @@ export function OnboardingScreen({ onFinish }: { onFinish: () => void }): ReactE
   const pagerRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [pageIndex, setPageIndex] = useState(0);
 
-  function showNextPage(): void {
-    pagerRef.current?.scrollTo({ x: (pageIndex + 1) * width, animated: false });
-    setPageIndex(pageIndex + 1);
+  function showPage(index: number): void {
+    pagerRef.current?.scrollTo({ x: index * width, animated: false });
+    setPageIndex(index);
   }
+
+  useSystemBack(pageIndex > 0 ? () => showPage(pageIndex - 1) : undefined);
 
   return (
     <ScreenFrame
@@ -32,7 +35,7 @@ export function OnboardingScreen({ onFinish }: { onFinish: () => void }): ReactE
         pageIndex < ONBOARDING_PAGES.length - 1 ? (
           <Row>
             <Button flex={1} variant="secondary" label={t('common.skip')} onPress={onFinish} />
-            <Button flex={2} label={t('common.next')} onPress={showNextPage} />
+            <Button flex={2} label={t('common.next')} onPress={() => showPage(pageIndex + 1)} />
           </Row>
         ) : (
           <Button label={t('account.onboarding.finish')} onPress={onFinish} />
