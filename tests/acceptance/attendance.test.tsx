@@ -136,6 +136,23 @@ describe('Offline register', () => {
     }
   });
 
+  it('sends a register of 200 learners after a reconnect', async () => {
+    const { provider, facilitator, learners } = await createCohort();
+    await Promise.all(
+      Array.from({ length: 200 - learners.length }, (_, index) =>
+        provider.enrolLearner([], { id: randomUUID(), fullName: `Zanele ${index}` }),
+      ),
+    );
+    const phone = await startOfflinePhone(facilitator);
+    await submitWithOneAbsent(learners[0]);
+
+    await phone.goOnline();
+    await screen.findByText('Submitted');
+    expect(await provider.listDocuments('sessions')).toMatchObject([
+      { attendance: { presentCount: 199, absentCount: 1 } },
+    ]);
+  });
+
   it('stores one register and no conflict after a lost response', async () => {
     const { provider, facilitator, learners } = await createCohort();
     const phone = await startPhoneAs(facilitator);

@@ -14,4 +14,13 @@ globalThis.XMLHttpRequest = class extends NodeXMLHttpRequest {
     // xhr2 warns about any body on a GET request, even an empty string.
     super.send(body || undefined);
   }
+
+  // React Native exposes the text of an open response. xhr2 does not, so a streamed result stalls.
+  _onHttpResponseData(response, data) {
+    if (this._response === response) {
+      this.responseText = Buffer.concat([...this._responseParts, data]).toString();
+      this.readyState = NodeXMLHttpRequest.HEADERS_RECEIVED;
+    }
+    super._onHttpResponseData(response, data);
+  }
 };
