@@ -1,5 +1,6 @@
 import { buildRosterQuery } from '@/domain/attendance/queries';
 import { selectRoster } from '@/domain/attendance/roster';
+import { splitIntoBatches } from '@/domain/common/arrays';
 import { addCalendarDays, getCalendarDate } from '@/domain/common/time';
 import { iteratePages } from '@/domain/database/reader';
 import { createSessionNotificationWrite } from '@/domain/schedule/notifications';
@@ -7,6 +8,8 @@ import type { Session } from '@/domain/schedule/types';
 import { createMissingNotifications } from './createMissingNotifications';
 import { buildSessionsOnDateQuery } from './queries';
 import type { ProviderTaskContext } from './types';
+
+const MAX_CONCURRENT_SESSION_COUNT = 10;
 
 async function sendSessionReminders(context: ProviderTaskContext, session: Session): Promise<void> {
   const enrolments = await context.reader.listDocuments(buildRosterQuery(session.cohortId));
@@ -35,8 +38,11 @@ async function sendSessionReminders(context: ProviderTaskContext, session: Sessi
 export async function sendClassReminders(context: ProviderTaskContext): Promise<void> {
   const tomorrow = addCalendarDays(getCalendarDate(context.now), 1);
   for await (const sessions of iteratePages(context.reader, buildSessionsOnDateQuery(tomorrow))) {
-    for (const session of sessions.filter(({ cancelled }) => !cancelled)) {
-      await sendSessionReminders(context, session).catch(context.reportError);
+    const scheduledSessions = sessions.filter(({ cancelled }) => !cancelled);
+    for (const batch of splitIntoBatches(scheduledSessions, MAX_CONCURRENT_SESSION_COUNT)) {
+      await Promise.all(
+        batch.map((session) => sendSessionReminders(context, session).catch(context.reportError)),
+      );
     }
   }
 }

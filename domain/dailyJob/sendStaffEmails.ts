@@ -1,11 +1,14 @@
 import { appendPendingEvents } from '@/domain/audit/appendPendingEvents';
-import { groupBy } from '@/domain/common/arrays';
+import { groupBy, splitIntoBatches } from '@/domain/common/arrays';
 import { getCalendarDate, getWeekStartDate } from '@/domain/common/time';
 import { iteratePages, type DocumentReader } from '@/domain/database/reader';
 import { setDocument } from '@/domain/database/writes';
 import type { LogEntry } from '@/domain/logbook/types';
 import type { Role, User } from '@/domain/people/types';
 import type { DailyEmailContent, EmailTaskContext } from './types';
+
+/** SMTP servers limit the connections of one sender. */
+const MAX_CONCURRENT_EMAIL_COUNT = 3;
 
 interface Mailing {
   /** Each user is considered once per id. */
@@ -45,8 +48,12 @@ async function sendMailing(context: EmailTaskContext, mailing: Mailing): Promise
     ],
   });
   for await (const recipients of pages) {
-    for (const recipient of recipients) {
-      await sendEmailOnce(context, mailing, recipient).catch(context.reportError);
+    for (const batch of splitIntoBatches(recipients, MAX_CONCURRENT_EMAIL_COUNT)) {
+      await Promise.all(
+        batch.map((recipient) =>
+          sendEmailOnce(context, mailing, recipient).catch(context.reportError),
+        ),
+      );
     }
   }
 }
