@@ -28,24 +28,22 @@ export function PersonSummary({ user }: { user: User }): ReactElement {
       <Card>
         <Row>
           <Avatar name={user.fullName} size={56} />
-          <Stack flex={1} gap={0}>
+          <Stack flex={1} gap={spacing.tiny}>
             <Text variant="section">{user.fullName}</Text>
-            <Text variant="secondary" selectable>
-              {user.email}
-            </Text>
+            <Row wrap gap={spacing.small}>
+              <StatusChip
+                tone="figure"
+                icon={ROLE_ICONS[user.role]}
+                label={t(`common.roles.${user.role}`)}
+              />
+              <AccountStatusChip user={user} />
+            </Row>
           </Stack>
-        </Row>
-        <Row wrap gap={spacing.small}>
-          <StatusChip
-            tone="figure"
-            icon={ROLE_ICONS[user.role]}
-            label={t(`common.roles.${user.role}`)}
-          />
-          <AccountStatusChip user={user} />
         </Row>
       </Card>
       <AccountBanner user={user} />
       <RowGroup>
+        <DetailRow label={t('people.email')} value={user.email} />
         {!!identityText && <DetailRow label={t('people.identityNumber')} value={identityText} />}
         {!!user.registrationNumber && (
           <DetailRow label={t('people.registrationNumber')} value={user.registrationNumber} />
