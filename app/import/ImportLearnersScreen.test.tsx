@@ -22,7 +22,7 @@ it('previews a problem with its row number', async () => {
 
 it('enrols the ready rows with the chosen end date', async () => {
   const { server } = await renderImport();
-  await pickDateTime('End date', '2029-06-30');
+  await pickDateTime('Planned end date', '2029-06-30');
   await pressButton('Choose file');
   await pressButton('Import 4 apprentices');
   await screen.findByText('4 apprentices enrolled');

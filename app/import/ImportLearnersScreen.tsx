@@ -96,10 +96,10 @@ export function ImportLearnersScreen({ route }: RouteProps<'ImportLearners'>): R
       <DateField
         control={form.control}
         name="startDate"
-        label={t('import.learners.startDate')}
+        label={t('enrolments.startDate')}
         hint={t('import.learners.startDateHint')}
       />
-      <DateField control={form.control} name="endDate" label={t('import.learners.endDate')} />
+      <DateField control={form.control} name="endDate" label={t('enrolments.endDate')} />
     </ImportFlow>
   );
 }

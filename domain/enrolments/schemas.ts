@@ -19,7 +19,7 @@ const detailsShape = {
   mentorIds: z.array(idSchema).check(z.maxLength(MAX_MENTOR_COUNT)),
 };
 
-const dateOrderCheck = z.refine<{ startDate: string; endDate: string }>(
+export const dateOrderCheck = z.refine<{ startDate: string; endDate: string }>(
   ({ startDate, endDate }) => endDate > startDate,
   { message: 'enrolments.end_not_after_start', path: ['endDate'] },
 );

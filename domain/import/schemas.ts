@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { MAX_MODULES_PER_PROGRAMME, moduleFieldsSchema } from '@/domain/authoring/schemas';
 import { calendarDateSchema, emailSchema, idSchema, nameSchema } from '@/domain/common/schemas';
+import { dateOrderCheck } from '@/domain/enrolments/schemas';
 import { IDENTITY_NUMBER_PATTERN } from '@/domain/people/schemas';
 
 /** Each new learner needs an Auth account and an email within the request's timeout. */
@@ -24,12 +25,7 @@ const importedModuleSchema = z.omit(moduleFieldsSchema, { tasks: true });
 /** startDate applies to the rows that have none. */
 export const intakeSchema = z
   .object({ cohortId: idSchema, startDate: calendarDateSchema, endDate: calendarDateSchema })
-  .check(
-    z.refine(({ startDate, endDate }) => endDate > startDate, {
-      message: 'enrolments.end_not_after_start',
-      path: ['endDate'],
-    }),
-  );
+  .check(dateOrderCheck);
 
 export const learnerPreviewRequestSchema = z.object({
   intake: intakeSchema,
