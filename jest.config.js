@@ -18,6 +18,7 @@ const FIREBASE_PACKAGES = 'firebase|@firebase';
 const REACT_NATIVE_PACKAGES =
   '@?react-native[^/]*|@?expo[^/]*|@react-navigation|@shopify|standard-navigation';
 
+const REQUIRE_EMULATORS = '<rootDir>/tests/config/requireEmulators.js';
 const ESBUILD_TRANSFORMER = '<rootDir>/tests/config/esbuildTransformer.js';
 
 // Projects with the same id share one transform cache.
@@ -87,12 +88,17 @@ module.exports = {
       ...nodeProject,
       displayName: 'backend',
       testMatch: ['<rootDir>/tests/{rules,functions}/**/*.test.ts'],
+      setupFiles: [REQUIRE_EMULATORS],
     },
     {
       ...androidProject,
       displayName: 'acceptance',
       testMatch: ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'],
-      setupFiles: ['<rootDir>/tests/config/setUpNetwork.js', ...androidProject.setupFiles],
+      setupFiles: [
+        REQUIRE_EMULATORS,
+        '<rootDir>/tests/config/setUpNetwork.js',
+        ...androidProject.setupFiles,
+      ],
     },
   ],
 };

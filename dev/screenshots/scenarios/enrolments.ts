@@ -38,4 +38,12 @@ export const scenarios: Scenario[] = [
       await app.capture('change-cohort');
     },
   },
+  {
+    name: 'enrol',
+    role: 'admin',
+    path: `people/${sampleLearners.renee.id}`,
+    hasHistory: false,
+    emptyCollections: ['enrolments'],
+    run: (app) => app.tap(app.t('enrolments.enrolTitle')),
+  },
 ];
