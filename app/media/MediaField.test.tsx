@@ -122,6 +122,12 @@ describe('after the app was ended while the camera was open', () => {
     await waitFor(() => expect(countFiles()).toBe(1));
   });
 
+  it('tells the picker when the camera opened', async () => {
+    const recoverPendingFiles = jest.spyOn(services.filePicker, 'recoverPendingFiles');
+    await renderInSession(null, services);
+    await waitFor(() => expect(recoverPendingFiles).toHaveBeenCalledWith(expect.any(Number)));
+  });
+
   it('does not give the photo to another form', async () => {
     await renderInSession(<EvidenceField ownerId="other" />, services);
     await chooseFromLibrary();

@@ -44,7 +44,7 @@ export function useMediaCapture({
   onBeforePick,
   onBusyChange,
 }: MediaCaptureOptions): MediaCapture {
-  const { filePicker } = useServices();
+  const { clock, filePicker } = useServices();
   const { localFiles } = useSession().session.media;
   const { drafts, saveDraft, removeDraft } = useDrafts<PendingPick>(PENDING_PICK_KIND);
   const [isBusy, setIsBusy] = useState(false);
@@ -84,7 +84,8 @@ export function useMediaCapture({
     if (source === 'recorder') {
       return setIsRecorderOpen(true);
     }
-    await saveDraft({ id: ownerId, purpose, recoveredFiles: null });
+    const cameraOpenedAt = source === 'camera' ? clock.getNow().getTime() : null;
+    await saveDraft({ id: ownerId, purpose, cameraOpenedAt, recoveredFiles: null });
     const pickedFiles = await pickFiles(filePicker, source, purpose, files).finally(() =>
       removeDraft(ownerId),
     );

@@ -51,8 +51,11 @@ export interface FilePicker {
   takePhoto(): Promise<PickedFile[]>;
   pickFromLibrary(options: { allowsVideo: boolean; maxCount: number }): Promise<PickedFile[]>;
   pickDocuments(options: { contentTypes: string[]; maxCount: number }): Promise<PickedFile[]>;
-  /** Resolves, once, to the result of a pick during which Android destroyed the app's activity. */
-  recoverPendingFiles(): Promise<PickedFile[]>;
+  /**
+   * Resolves to the result of a pick during which Android ended the app. cameraOpenedAt is in
+   * milliseconds since the epoch, and null when the pick did not use the camera.
+   */
+  recoverPendingFiles(cameraOpenedAt: number | null): Promise<PickedFile[]>;
 }
 
 /** Both methods resolve to the temporary URI of a JPEG without EXIF data, within maxSide pixels. */

@@ -5,6 +5,7 @@ import {
   launchImageLibraryAsync,
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
+import { ExpoFileDirectory } from './ExpoFileDirectory';
 import { expoFilePicker } from './expoFilePicker';
 
 jest.mock('expo-camera', () => ({
@@ -88,7 +89,33 @@ it.each([
   ['null', null, 0],
 ])('recovers the files of a pending result that is %s', async (_, result, expectedCount) => {
   getPendingResultAsync.mockResolvedValue(result);
-  expect(await expoFilePicker.recoverPendingFiles()).toHaveLength(expectedCount);
+  expect(await expoFilePicker.recoverPendingFiles(null)).toHaveLength(expectedCount);
+});
+
+describe('after the process was killed during a pick', () => {
+  const OPENED_AT = 1000;
+  const photo = { name: 'photo.jpeg', sizeBytes: 900, modifiedAt: OPENED_AT + 2 };
+
+  function recoverFrom(storedFiles, cameraOpenedAt) {
+    getPendingResultAsync.mockResolvedValue(null);
+    jest.spyOn(ExpoFileDirectory.prototype, 'listFiles').mockResolvedValue(storedFiles);
+    return expoFilePicker.recoverPendingFiles(cameraOpenedAt);
+  }
+
+  it('recovers the newest photo from the output directory of the camera', async () => {
+    const earlierPhoto = { ...photo, name: 'earlier.jpeg', modifiedAt: OPENED_AT + 1 };
+    expect(await recoverFrom([earlierPhoto, photo], OPENED_AT)).toMatchObject([
+      { uri: expect.stringMatching(/\/ImagePicker\/photo\.jpeg$/), contentType: 'image/jpeg' },
+    ]);
+  });
+
+  it.each([
+    ['a file older than cameraOpenedAt', { ...photo, modifiedAt: OPENED_AT - 1 }, OPENED_AT],
+    ['an empty file', { ...photo, sizeBytes: 0 }, OPENED_AT],
+    ['every file when cameraOpenedAt is null', photo, null],
+  ])('ignores %s', async (_, storedFile, cameraOpenedAt) => {
+    expect(await recoverFrom([storedFile], cameraOpenedAt)).toEqual([]);
+  });
 });
 
 it('reports the storage permission that the camera needs up to Android 9', async () => {

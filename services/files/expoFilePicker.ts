@@ -1,5 +1,6 @@
 import { Camera } from 'expo-camera';
 import { getDocumentAsync } from 'expo-document-picker';
+import { Paths } from 'expo-file-system';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -10,6 +11,7 @@ import {
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { findFileTypeByName, JPEG_CONTENT_TYPE } from '@/domain/media/fileTypes';
+import { ExpoFileDirectory } from './ExpoFileDirectory';
 import {
   MediaPermissionError,
   type FilePicker,
@@ -18,6 +20,9 @@ import {
 } from './FileServices';
 
 const ANDROID_9_API_LEVEL = 28;
+
+/** expo-image-picker's CACHE_DIR_NAME on Android, to which the camera app writes directly. */
+const CAMERA_OUTPUT_DIRECTORY = 'ImagePicker';
 
 const PERMISSION_REQUESTS: Record<MediaPermission, () => Promise<{ granted: boolean }>> = {
   camera: () => requestCameraPermissionsAsync(),
@@ -33,6 +38,25 @@ function listPickedFiles({ assets }: ImagePickerResult): PickedFile[] {
     sizeBytes: fileSize ?? null,
     durationMs: duration ?? null,
   }));
+}
+
+/** Returns at most one photo. The output file stays empty when no photo is taken. */
+async function recoverCameraOutput(cameraOpenedAt: number): Promise<PickedFile[]> {
+  const directory = new ExpoFileDirectory(() => Paths.cache).getSubdirectory(
+    CAMERA_OUTPUT_DIRECTORY,
+  );
+  const files = await directory.listFiles();
+  return files
+    .filter(({ sizeBytes, modifiedAt }) => sizeBytes > 0 && modifiedAt >= cameraOpenedAt)
+    .sort((left, right) => right.modifiedAt - left.modifiedAt)
+    .slice(0, 1)
+    .map(({ name, sizeBytes }) => ({
+      uri: directory.getUri(name),
+      name,
+      contentType: JPEG_CONTENT_TYPE,
+      sizeBytes,
+      durationMs: null,
+    }));
 }
 
 export const expoFilePicker: FilePicker = {
@@ -71,8 +95,12 @@ export const expoFilePicker: FilePicker = {
     }));
   },
 
-  async recoverPendingFiles() {
+  async recoverPendingFiles(cameraOpenedAt) {
     const result = await getPendingResultAsync();
-    return result && 'assets' in result ? listPickedFiles(result) : [];
+    if (result && 'assets' in result) {
+      return listPickedFiles(result);
+    }
+    // The pending result is held in memory, so it does not survive the end of the process.
+    return cameraOpenedAt === null ? [] : recoverCameraOutput(cameraOpenedAt);
   },
 };

@@ -11,6 +11,8 @@ export interface PendingPick {
   /** The id of the form that opened the picker. */
   id: string;
   purpose: MediaPurpose;
+  /** Milliseconds since the epoch. Null for any other source than the camera. */
+  cameraOpenedAt: number | null;
   /** Set after a restart, until the form takes them. */
   recoveredFiles: LocalFile[] | null;
 }
@@ -32,7 +34,7 @@ export async function recoverInterruptedPick(
 
   await drafts.removeDraft(PENDING_PICK_KIND, interruptedPick.id);
   const recoveredFiles: LocalFile[] = [];
-  for (const pickedFile of await filePicker.recoverPendingFiles()) {
+  for (const pickedFile of await filePicker.recoverPendingFiles(interruptedPick.cameraOpenedAt)) {
     assertVideoDuration(interruptedPick.purpose, pickedFile.durationMs ?? 0);
     recoveredFiles.push(await localFiles.importFile(pickedFile));
   }
