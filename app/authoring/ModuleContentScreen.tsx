@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { goBackIfFocused } from '@/app/navigation/goBackIfFocused';
 import { useAppNavigation, type RouteProps } from '@/app/navigation/useAppNavigation';
 import { Banner } from '@/components/Banner';
 import { FloatingButton } from '@/components/FloatingButton';
@@ -65,11 +66,9 @@ function ModuleSummary({ module }: { module: Module }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canEdit = canEditContent(useSession().user, module);
-  const { statusAction, menuActions, isPending } = useModuleActions(module, () => {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  });
+  const { statusAction, menuActions, isPending } = useModuleActions(module, () =>
+    goBackIfFocused(navigation),
+  );
   return (
     <>
       <RowGroup>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EnrolmentGate } from '@/app/home/EnrolmentGate';
+import { goBackIfFocused } from '@/app/navigation/goBackIfFocused';
 import { useAppNavigation, type RouteProps } from '@/app/navigation/useAppNavigation';
 import { Button } from '@/components/Button';
 import { QueryState } from '@/components/QueryState';
@@ -17,12 +18,7 @@ import { useWorkplaceModuleOptions } from './useWorkplaceModuleOptions';
 function EditButtons({ row }: { row: LogbookRow }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { deleteRow, isDeleting } = useDeleteLogEntry(() => {
-    // The learner may have left during the request.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  });
+  const { deleteRow, isDeleting } = useDeleteLogEntry(() => goBackIfFocused(navigation));
   return (
     <Row>
       <Button

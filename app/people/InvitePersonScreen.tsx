@@ -56,7 +56,11 @@ export function InvitePersonScreen({ route }: RouteProps<'InvitePerson'>): React
   useDiscardConfirmation(isDirty && stepIndex === 0);
   const inviteCommand = useCommand('inviteUser', {
     errorTitle: t('people.inviteError'),
-    onSuccess: ({ userId }) => navigation.replace('PersonDetail', { userId }),
+    onSuccess({ userId }) {
+      if (navigation.isFocused()) {
+        navigation.replace('PersonDetail', { userId });
+      }
+    },
   });
   const steps = listSteps(invitation.role, !!cohortId);
   const step = steps[stepIndex] ?? 'review';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { goBackIfFocused } from '@/app/navigation/goBackIfFocused';
 import { useAppNavigation } from '@/app/navigation/useAppNavigation';
 import { ActionMenu } from '@/components/ActionMenu';
 import { useCommand } from '@/contexts/data/useCommand';
@@ -14,7 +15,7 @@ export function CohortMenu({ cohort }: { cohort: Cohort }): ReactElement {
   const promptForCohortName = useCohortNamePrompt(cohort.programmeId);
   const { execute } = useCommand('deleteCohort', {
     errorTitle: t('programmes.cohortDeleteError'),
-    onSuccess: () => navigation.goBack(),
+    onSuccess: () => goBackIfFocused(navigation),
   });
 
   async function confirmDeletion(): Promise<void> {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { goBackIfFocused } from '@/app/navigation/goBackIfFocused';
 import { useAppNavigation } from '@/app/navigation/useAppNavigation';
 import { ActionMenu } from '@/components/ActionMenu';
 import { useCommand } from '@/contexts/data/useCommand';
@@ -16,7 +17,7 @@ export function ProgrammeMenu({ programme }: { programme: Programme }): ReactEle
   });
   const deleteCommand = useCommand('deleteProgramme', {
     errorTitle: t('programmes.deleteError'),
-    onSuccess: () => navigation.goBack(),
+    onSuccess: () => goBackIfFocused(navigation),
   });
 
   async function confirmDeletion(): Promise<void> {

@@ -21,3 +21,5 @@ export function assertImportRowCount(rowCount: number): void {
     throw new AppError('import.too_many_rows', `rowCount exceeds ${MAX_IMPORT_ROW_COUNT}`);
   }
 }
+/** Allows for sending the largest file on a slow connection, and looking up all of its rows. */
+export const PREVIEW_TIMEOUT_MS = 120_000;

@@ -1,9 +1,7 @@
+import { PREVIEW_TIMEOUT_MS } from '@/domain/import/limits';
 import { callFunction } from '@/services/firebase/callFunction';
 import type { FirebaseConnection } from '@/services/firebase/connectFirebase';
 import type { ImportService } from './ImportService';
-
-/** Allows for sending the largest file on a slow connection. */
-const PREVIEW_TIMEOUT_MS = 120_000;
 
 export function createFirebaseImportService(connection: FirebaseConnection): ImportService {
   return {

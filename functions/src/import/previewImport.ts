@@ -1,7 +1,7 @@
 import type { CallableRequest } from 'firebase-functions/https';
 import { assertRole } from '@/domain/commands/authorization';
 import { parseInput } from '@/domain/common/parseInput';
-import { MAX_IMPORT_FILE_BYTES } from '@/domain/import/limits';
+import { MAX_IMPORT_FILE_BYTES, PREVIEW_TIMEOUT_MS } from '@/domain/import/limits';
 import { previewLearners, previewModules, type PreviewContext } from '@/domain/import/previews';
 import {
   learnerPreviewRequestSchema,
@@ -14,6 +14,7 @@ import { database } from '../common/database';
 import { defineCallable } from '../common/defineCallable';
 
 const OPTIONS = {
+  timeoutSeconds: PREVIEW_TIMEOUT_MS / 1000,
   memory: '1GiB',
   // A compressed workbook within the size limit can take hundreds of megabytes to parse.
   concurrency: 1,
