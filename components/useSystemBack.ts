@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** Replaces the action of Android's Back while onBack is defined. */
 export function useSystemBack(onBack: (() => void) | undefined): void {
   useEffect(() => {
-    if (!onBack) return;
+    if (!onBack || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onBack();
       return true;

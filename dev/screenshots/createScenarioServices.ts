@@ -76,6 +76,12 @@ export async function createScenarioServices(
   }
 
   await setNetwork(setup.network ?? 'healthy');
-  globalThis.scenarioRuntime = { server, services, setFontScale: emulateFontScale(), setNetwork };
+  globalThis.scenarioRuntime = {
+    network,
+    server,
+    services,
+    setFontScale: emulateFontScale(),
+    setNetwork,
+  };
   return services;
 }

@@ -37,6 +37,7 @@ export interface Scenario extends ScenarioSetup {
 export interface ScenarioRuntime {
   setNetwork(condition: NetworkCondition): Promise<void>;
   setFontScale(fontScale: number): void;
+  network: FakeNetwork;
   server: MemoryServer;
   services: AppServices;
 }

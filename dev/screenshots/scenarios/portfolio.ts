@@ -40,6 +40,28 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'upload',
+    role: 'learner',
+    async run(app) {
+      await app.page.evaluate(() => {
+        const { network, services } = globalThis.scenarioRuntime;
+        network.setState({ isWifi: false });
+        services.mediaStore.complete = () => new Promise(() => {});
+      });
+      await openPortfolio(app);
+      await app.tap('Cooling system pressure test');
+      await app.tap(app.t('portfolio.detail.resubmit'));
+      await app.tap(app.t('media.sources.camera'));
+      await app.tap(app.t('media.sources.camera'));
+      await app.tap(app.t('media.wifiOnly'));
+      await app.tap(app.t('portfolio.form.declaration'));
+      await app.tap(app.t('common.submit'));
+      await app.capture('waiting-for-wifi');
+      await app.page.evaluate(() => globalThis.scenarioRuntime.network.setState({ isWifi: true }));
+      await app.capture('uploading');
+    },
+  },
+  {
     name: 'refused',
     role: 'learner',
     async run(app) {
