@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { sampleProvider } from '@/demo/sampleData/provider';
 import { sampleUserByRole } from '@/demo/sampleData/users';
 import { MAX_RETRY_USER_COUNT } from '@/domain/people/invitations';
-import type { Provider } from '@/domain/people/types';
 import { inviteTestUser, mockAccountGateway } from '@/tests/support/builders/people';
 import { fillField, pressButton } from '@/tests/support/formActions';
 import { submitProgrammeForm } from '@/tests/support/pages/programmes';

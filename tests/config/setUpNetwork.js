@@ -1,3 +1,4 @@
+const { Buffer } = require('node:buffer');
 const { Agent } = require('node:http');
 const NodeXMLHttpRequest = require('xhr2');
 
