@@ -1,4 +1,5 @@
-import type { Write } from '@/domain/database/writes';
+import type { DocumentReader } from '@/domain/database/reader';
+import { updateDocument, type Write } from '@/domain/database/writes';
 import { createNotificationWrite } from '@/domain/notifications/createNotificationWrite';
 import type { Notification } from '@/domain/notifications/types';
 import { getMentorshipId } from './mentorships';
@@ -23,18 +24,37 @@ function createEntryNotificationWrite(
   );
 }
 
+function getSignOffRequestId(mentorId: string, enrolmentId: string): string {
+  return `signoff_${getMentorshipId(mentorId, enrolmentId)}`;
+}
+
 /** A mentor has one such notification per apprentice, so a week of entries does not fill the list. */
 export function createSignOffRequestWrite(entry: LogEntry, now: Date): Write {
   return createEntryNotificationWrite(
     entry,
     {
-      id: `signoff_${getMentorshipId(entry.mentorId, entry.enrolmentId)}`,
+      id: getSignOffRequestId(entry.mentorId, entry.enrolmentId),
       userId: entry.mentorId,
       title: entry.learnerName,
       messageKey: 'logbook.signoff_requested',
     },
     now,
   );
+}
+
+/** Marks the mentor's request read, so that the bell does not count hours that are signed. */
+export async function createRequestReadWrites(
+  reader: DocumentReader,
+  mentorId: string,
+  enrolmentId: string,
+): Promise<Write[]> {
+  const request = await reader.getDocument(
+    'notifications',
+    getSignOffRequestId(mentorId, enrolmentId),
+  );
+  return request && !request.read
+    ? [updateDocument('notifications', request.id, { read: true })]
+    : [];
 }
 
 export function createRejectionNotificationWrite(entry: LogEntry, now: Date): Write {

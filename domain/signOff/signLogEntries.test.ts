@@ -46,6 +46,17 @@ describe('approveLogEntries', () => {
     ).toMatchObject({ approvedMinutes: 240 });
   });
 
+  it("marks the mentor's request read once nothing is pending", async () => {
+    await approveEntries();
+    expect(await server.listDocuments('notifications')).toMatchObject([{ read: true }]);
+  });
+
+  it("leaves the mentor's request unread while an entry is pending", async () => {
+    await submitTestEntry(server, { date: '2027-01-06' });
+    await approveEntries();
+    expect(await server.listDocuments('notifications')).toMatchObject([{ read: false }]);
+  });
+
   it('counts the hours once when the approval is sent twice', async () => {
     await approveEntries();
     await approveEntries();

@@ -10,7 +10,10 @@ import { setDocument, updateDocument, type Write } from '@/domain/database/write
 import { createLogEntryAuditEntry } from '@/domain/logbook/auditEntries';
 import { createMentorshipWrite } from '@/domain/logbook/mentorships';
 import { addMinutesByModule, sumMinutes } from '@/domain/logbook/minutes';
-import { createRejectionNotificationWrite } from '@/domain/logbook/notifications';
+import {
+  createRejectionNotificationWrite,
+  createRequestReadWrites,
+} from '@/domain/logbook/notifications';
 import type { LogEntry } from '@/domain/logbook/types';
 import type { User } from '@/domain/people/types';
 
@@ -36,7 +39,7 @@ function assertEntrySignable(entry: LogEntry, decision: Decision, actor: User): 
   }
 }
 
-async function createTotalsWrites(
+async function createEnrolmentWrites(
   enrolmentId: string,
   signedEntries: LogEntry[],
   { actor, reader }: CommandContext,
@@ -46,6 +49,9 @@ async function createTotalsWrites(
     requireDocument(reader, 'progressSummaries', enrolmentId),
   ]);
   const signedEntryIds = signedEntries.map((entry) => entry.id);
+  const pendingLogEntryIds = summary.pendingLogEntryIds.filter(
+    (id) => !signedEntryIds.includes(id),
+  );
   const approvedEntries = signedEntries.filter((entry) => entry.status === 'approved');
   const approvedMinutes = sumMinutes(approvedEntries);
   return [
@@ -56,9 +62,12 @@ async function createTotalsWrites(
         approvedEntries,
       ),
       pendingMinutes: summary.pendingMinutes - sumMinutes(signedEntries),
-      pendingLogEntryIds: summary.pendingLogEntryIds.filter((id) => !signedEntryIds.includes(id)),
+      pendingLogEntryIds,
     }),
     await createMentorshipWrite(reader, actor.id, enrolment, approvedMinutes),
+    ...(pendingLogEntryIds.length === 0
+      ? await createRequestReadWrites(reader, actor.id, enrolmentId)
+      : []),
   ];
 }
 
@@ -85,7 +94,7 @@ async function signLogEntries(
   const totalsWrites = await Promise.all(
     [...groupBy(signedEntries, (entry) => entry.enrolmentId)].map(
       ([enrolmentId, enrolmentEntries]) =>
-        createTotalsWrites(enrolmentId, enrolmentEntries, context),
+        createEnrolmentWrites(enrolmentId, enrolmentEntries, context),
     ),
   );
   const rejectedEntries = signedEntries.filter((entry) => entry.status === 'rejected');
