@@ -50,7 +50,7 @@ export function VideoRecorder({ onRecorded, onError, onCancel }: VideoRecorderPr
   const [isTorchOn, setIsTorchOn] = useState(false);
   const isRecording = status === 'recording';
   // The screen timeout would otherwise end a long recording.
-  useKeepAwake();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   function reportError({ message }: { message: string }): void {
     onError(new AppError('media.recording_failed', message));
