@@ -31,7 +31,7 @@ async function handleWriteEvent(collection: OwnerCollectionName, event: WriteEve
   }
 }
 
-/** The owner can change only `read`. The server replaces a notification, with a new `createdAt`. */
+/** A change of `read` alone is the owner's action. A replaced notification has a new `createdAt`. */
 function isUpdateByOwner({ data }: WriteEvent): boolean {
   const document = data?.after.data();
   return isDeepStrictEqual(data?.before.data(), { ...document, read: !document?.read });
