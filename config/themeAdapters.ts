@@ -1,14 +1,15 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme as PaperDefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import type { Theme } from './theme';
 
+/** Extends DefaultTheme in both schemes, because importing MD3DarkTheme bundles all of Paper. */
 export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...PaperDefaultTheme,
+    dark: isDark,
     colors: {
-      ...baseTheme.colors,
+      ...PaperDefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       background: colors.background,
@@ -16,6 +17,9 @@ export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
       surface: colors.surface,
       onSurface: colors.text,
       onSurfaceVariant: colors.textSecondary,
+      onSurfaceDisabled: colors.textSecondary,
+      surfaceDisabled: colors.divider,
+      surfaceVariant: colors.divider,
       outline: colors.inputOutline,
       outlineVariant: colors.divider,
       error: colors.error,
@@ -23,7 +27,12 @@ export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
       inverseOnSurface: colors.onInverse,
       inversePrimary: colors.heroAccent,
       backdrop: colors.backdrop,
-      elevation: { ...baseTheme.colors.elevation, level2: colors.surface, level3: colors.surface },
+      elevation: {
+        ...PaperDefaultTheme.colors.elevation,
+        level1: colors.surface,
+        level2: colors.surface,
+        level3: colors.surface,
+      },
     },
   };
 }
